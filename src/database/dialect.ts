@@ -1,0 +1,46 @@
+import { Mutex } from 'async-mutex';
+import type { CompiledQuery, DatabaseConnection, Dialect, Driver } from 'kysely';
+import { kysely } from './kysely';
+import type { SqlConnection, SqlValue } from './SqlConnection';
+
+/**
+ * A transaction holds the mutex from BEGIN to its end. Without that, an unrelated write on the
+ * single connection would join the transaction and be lost in its rollback.
+ */
+function createDriver(sqlConnection: SqlConnection): Driver {
+  const mutex = new Mutex();
+  const connection: DatabaseConnection = {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
+      return { rows: await sqlConnection.executeStatement<Row>(sql, parameters as SqlValue[]) };
+    },
+    streamQuery() {
+      throw new Error('SqlConnection does not support streaming queries');
+    },
+  };
+
+  async function executeCommand(command: string): Promise<void> {
+    await sqlConnection.executeStatement(command, []);
+  }
+
+  return {
+    init: () => executeCommand('PRAGMA foreign_keys = ON'),
+    async acquireConnection() {
+      await mutex.acquire();
+      return connection;
+    },
+    releaseConnection: async () => mutex.release(),
+    beginTransaction: () => executeCommand('BEGIN'),
+    commitTransaction: () => executeCommand('COMMIT'),
+    rollbackTransaction: () => executeCommand('ROLLBACK'),
+    destroy: () => sqlConnection.closeConnection(),
+  };
+}
+
+export function createDialect(sqlConnection: SqlConnection): Dialect {
+  return {
+    createDriver: () => createDriver(sqlConnection),
+    createAdapter: () => new kysely.SqliteAdapter(),
+    createIntrospector: (database) => new kysely.SqliteIntrospector(database),
+    createQueryCompiler: () => new kysely.SqliteQueryCompiler(),
+  };
+}

@@ -1,0 +1,52 @@
+import type { Kysely } from 'kysely';
+import type {
+  Food,
+  JournalEntry,
+  Serving,
+  Settings,
+  TargetSet,
+  WeightEntry,
+} from '../domain/types';
+
+/** SQLite stores a boolean as 0 or 1. */
+type SqlBoolean = number;
+
+type JsonText = string;
+
+export interface FoodRow extends Omit<Food, 'isFavorite' | 'recipe' | 'deleted'> {
+  isFavorite: SqlBoolean;
+  recipe: JsonText | null;
+  deleted: SqlBoolean;
+  searchText: string;
+}
+
+export interface ServingRow extends Omit<Serving, 'isDefault'> {
+  isDefault: SqlBoolean;
+  /** The index among the food's servings. */
+  position: number;
+}
+
+export interface EntryRow extends JournalEntry {
+  searchText: string;
+}
+
+export interface TargetSetRow extends Omit<TargetSet, 'targetsKcal'> {
+  targetsKcal: JsonText;
+}
+
+interface SettingsRow extends Omit<Settings, 'onlineLookup'> {
+  id: number;
+  onlineLookup: SqlBoolean;
+}
+
+export interface Tables {
+  foods: FoodRow;
+  servings: ServingRow;
+  entries: EntryRow;
+  weights: WeightEntry;
+  targetSets: TargetSetRow;
+  settings: SettingsRow;
+}
+
+/** The database or an open transaction. Repositories accept both. */
+export type Database = Kysely<Tables>;

@@ -1,0 +1,71 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import type { DateRange, LocalDate } from './types';
+
+export const DAYS_PER_WEEK = 7;
+
+/** The dates that can be picked and stored. */
+export const SUPPORTED_DATE_RANGE: DateRange = { startDate: '1900-01-01', endDate: '2199-12-31' };
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+// 1970-01-01 was a Thursday.
+const EPOCH_WEEKDAY_INDEX = 3;
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function toLocalDate(instant: Date): LocalDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns local noon of `date`. Noon exists on every day; daylight saving can skip midnight. */
+export function toLocalNoon(date: LocalDate): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
+/** Returns the days since 1970-01-01. A date-only string parses as UTC, where days are equal. */
+export function toDayNumber(date: LocalDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+export function fromDayNumber(dayNumber: number): LocalDate {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return fromDayNumber(toDayNumber(date) + dayCount);
+}
+
+/** Negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return toDayNumber(endDate) - toDayNumber(startDate);
+}
+
+/** Monday is 0 and Sunday is 6. */
+export function getWeekdayIndex(date: LocalDate): number {
+  const remainder = (toDayNumber(date) + EPOCH_WEEKDAY_INDEX) % DAYS_PER_WEEK;
+  return (remainder + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+/** Returns Monday to Sunday of the week that contains `date`. */
+export function getWeekRange(date: LocalDate): DateRange {
+  const startDate = addDays(date, -getWeekdayIndex(date));
+  return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
+}
+
+/** Returns the `dayCount` days that end on `endDate`. */
+export function getTrailingRange(endDate: LocalDate, dayCount: number): DateRange {
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}
+
+export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}
+
+export function isDateInRange(date: LocalDate, range: DateRange): boolean {
+  return date >= range.startDate && date <= range.endDate;
+}
+
+export function getMillisecondsUntilMidnight(now: Date): number {
+  const midnight = new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1);
+  return midnight.getTime() - now.getTime();
+}
