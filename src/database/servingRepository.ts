@@ -1,10 +1,10 @@
 import { groupByKey } from '../domain/collections';
 import { servingSchema } from '../domain/schemas';
 import type { Serving } from '../domain/types';
-import { buildValueList } from './valueList';
 import type { Database, ServingRow } from './tables';
 import { runInTransaction } from './transaction';
 import { upsertRows } from './upsertRows';
+import { buildValueList } from './valueList';
 
 function toServingRow(serving: Serving, position: number): ServingRow {
   return { ...serving, isDefault: Number(serving.isDefault), position };
@@ -35,7 +35,9 @@ export function replaceServings(
   servings: readonly Serving[],
 ): Promise<void> {
   return runInTransaction(database, async (transaction) => {
-    const rows = servings.map((serving, index) => toServingRow(servingSchema.parse(serving), index));
+    const rows = servings.map((serving, index) =>
+      toServingRow(servingSchema.parse(serving), index),
+    );
     await transaction
       .deleteFrom('servings')
       .where('foodId', '=', foodId)

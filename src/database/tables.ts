@@ -50,3 +50,10 @@ export interface Tables {
 
 /** The database or an open transaction. Repositories accept both. */
 export type Database = Kysely<Tables>;
+
+export type TableName = keyof Tables;
+
+export interface Page {
+  offset: number;
+  limit: number;
+}

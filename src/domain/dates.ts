@@ -39,6 +39,14 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
 /** Monday is 0 and Sunday is 6. */
 export function getWeekdayIndex(date: LocalDate): number {
   const remainder = (toDayNumber(date) + EPOCH_WEEKDAY_INDEX) % DAYS_PER_WEEK;

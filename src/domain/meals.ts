@@ -1,4 +1,4 @@
-import type { Meal } from './types';
+import type { Meal, MealSlot } from './types';
 
 /** Returns the meal that a person most likely logs at the local time `now`. */
 export function getDefaultMeal(now: Date): Meal {
@@ -7,4 +7,8 @@ export function getDefaultMeal(now: Date): Meal {
   if (hour >= 11 && hour < 15) return 'lunch';
   if (hour >= 17 && hour < 22) return 'dinner';
   return 'snack';
+}
+
+export function isSameSlot(first: MealSlot, second: MealSlot): boolean {
+  return first.date === second.date && first.meal === second.meal;
 }

@@ -90,5 +90,6 @@ export const EMPTY_NUMBER_INPUT: NumberInput = { text: '', prefill: null };
 
 /** Returns the metric value of a field, or null if it is empty or invalid. */
 export function resolveNumberInput(input: NumberInput, rule: NumberRule): number | null {
-  return input.prefill?.text === input.text ? input.prefill.value : parseByRule(input.text, rule);
+  if (input.prefill?.text !== input.text) return parseByRule(input.text, rule);
+  return isInRange(input.prefill.value, rule.range) ? input.prefill.value : null;
 }

@@ -101,10 +101,7 @@ export const foodSchema = z
     updatedAt: timestampSchema,
     deleted: z.boolean(),
   })
-  .refine(
-    hasValidMacroSum,
-    'protein100 + carbs100 + fat100 exceeds 100',
-  ) satisfies z.ZodType<Food>;
+  .refine(hasValidMacroSum, 'protein100 + carbs100 + fat100 exceeds 100') satisfies z.ZodType<Food>;
 
 export const servingSchema = z.object({
   id: idSchema,

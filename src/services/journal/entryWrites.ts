@@ -45,18 +45,11 @@ export function logFoods(
   });
 }
 
-/** Copies the snapshots. Without a `meal` in `destination`, each copy keeps its meal. */
-export function copyEntries(
-  store: Store,
-  { entries, destination }: { entries: readonly JournalEntry[]; destination: Partial<MealSlot> },
-): Promise<JournalEntry[]> {
-  const drafts = entries.map((entry) => ({ ...entry, ...destination }));
-  return addEntries(store, drafts);
-}
-
-export function updateEntry(store: Store, entry: JournalEntry): Promise<void> {
+/** Stores `entries` under their own ids. It updates existing entries and restores deleted ones. */
+export function saveEntries(store: Store, entries: readonly JournalEntry[]): Promise<void> {
   const updatedAt = store.clock.getNow().toISOString();
-  return upsertEntries(store.database, [{ ...entry, updatedAt }]);
+  const updatedEntries = entries.map((entry) => ({ ...entry, updatedAt }));
+  return upsertEntries(store.database, updatedEntries);
 }
 
 export function removeEntries(store: Store, entries: readonly JournalEntry[]): Promise<void> {

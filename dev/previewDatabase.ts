@@ -1,0 +1,19 @@
+import { openDatabase } from '../src/database/openDatabase';
+import type { SqlConnection } from '../src/database/SqlConnection';
+import { openSqliteConnection } from '../src/services/device/sqliteConnection';
+import { runStoreTransaction, type Store } from '../src/services/Store';
+import { seedDemoJournal } from './demo/demoJournal';
+
+/** Each `dataName` has its own database. "demo" is filled when it is first created. */
+export async function openPreviewConnection(
+  dataName: string,
+  sources: Omit<Store, 'database'>,
+): Promise<SqlConnection> {
+  const connection = await openSqliteConnection(`tarebook-${dataName}.db`);
+  const tables = await connection.executeStatement('SELECT name FROM sqlite_schema LIMIT 1', []);
+  if (dataName === 'demo' && tables.length === 0) {
+    const database = await openDatabase(connection);
+    await runStoreTransaction({ ...sources, database }, seedDemoJournal);
+  }
+  return connection;
+}

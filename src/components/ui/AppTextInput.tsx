@@ -1,0 +1,41 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../constants/layout';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '../../constants/typography';
+import { useAppTheme } from '../../context/AppThemeContext';
+
+export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  /** `title` is for a screen's one main value. */
+  variant?: 'body' | 'title';
+}
+
+/** The themed, borderless input inside `TextField` and `SearchField`, which draw the focus. */
+export function AppTextInput({ variant = 'body', ...inputProps }: AppTextInputProps): ReactNode {
+  const { colors, colorScheme } = useAppTheme();
+  const { fontSize, maxScale } = TEXT_VARIANTS[variant];
+  return (
+    <TextInput
+      keyboardAppearance={colorScheme}
+      placeholderTextColor={colors.secondaryText}
+      cursorColor={colors.text}
+      maxFontSizeMultiplier={maxScale}
+      autoComplete="off"
+      {...inputProps}
+      style={[styles.input, styles[variant], { fontSize, color: colors.text }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  body: { fontFamily: FONT_FAMILIES.medium },
+  title: { fontFamily: FONT_FAMILIES.bold, minHeight: 54, textAlign: 'center' },
+});

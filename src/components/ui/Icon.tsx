@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+import type { ColorName } from '../../constants/colors';
+import { useAppTheme } from '../../context/AppThemeContext';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Hidden from screen readers: the control around it carries the label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useAppTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useAppNavigation } from '../../navigation/routes';
+import { AppText } from './AppText';
+import { HeaderButton } from './HeaderButton';
+
+interface ScreenProps extends PropsWithChildren {
+  /** Text, or a control that takes the title's position. */
+  title: ReactNode;
+  /** A control at the end of the header. */
+  action?: ReactNode;
+}
+
+/** A pushed screen: a header with a back button, above content that avoids the keyboard. */
+export function Screen({ title, action, children }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { goBack } = useAppNavigation();
+  const insetStyle = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
+
+  return (
+    <View style={[styles.screen, insetStyle, { backgroundColor: colors.background }]}>
+      <View style={styles.header}>
+        <View style={styles.headerSide}>
+          <HeaderButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
+        </View>
+        <View style={styles.title}>
+          {typeof title === 'string' ? (
+            <AppText variant="heading" role="heading" align="center" numberOfLines={2}>
+              {title}
+            </AppText>
+          ) : (
+            title
+          )}
+        </View>
+        <View style={[styles.headerSide, styles.headerEnd]}>{action}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SCREEN_MARGIN - 2,
+    paddingVertical: SPACING.sm,
+  },
+  headerSide: { minWidth: 56, flexDirection: 'row' },
+  headerEnd: { justifyContent: 'flex-end' },
+  title: { flex: 1 },
+});

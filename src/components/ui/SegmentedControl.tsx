@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/layout';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { Caption } from './Caption';
+import type { ChoiceControlProps } from './Choice';
+import { Touchable } from './Touchable';
+
+const SEGMENT_INSET = 3;
+
+export function SegmentedControl<Value>(props: ChoiceControlProps<Value>): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.track, { backgroundColor: colors.fill }]}
+    >
+      {props.choices.map(({ value, label }) => {
+        const isSelected = value === props.selectedValue;
+        return (
+          <Touchable
+            key={label}
+            role="radio"
+            aria-checked={isSelected}
+            hasSelectionHaptic
+            onPress={() => props.onSelect(value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>
+              <Caption weight="semibold" color={isSelected ? 'inverseText' : 'secondaryText'}>
+                {label}
+              </Caption>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    borderRadius: RADII.field + SEGMENT_INSET,
+  },
+  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: SEGMENT_INSET },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm - 1,
+    borderRadius: RADII.field,
+  },
+});

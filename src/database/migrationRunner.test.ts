@@ -1,0 +1,79 @@
+import { buildQuickEntry, TODAY } from '../../test/builders';
+import {
+  createTestConnection,
+  failStatementAt,
+  type TestConnection,
+} from '../../test/fakes/sqlConnection';
+import { createTestStore } from '../../test/fakes/store';
+import { createSeededStore } from '../../test/seedData';
+import { listEntriesByDate } from './entryRepository';
+import { NewerDatabaseError, runMigrations } from './migrationRunner';
+import { MIGRATIONS } from './migrations';
+import { openDatabase } from './openDatabase';
+
+const NEXT_MIGRATION = [
+  'ALTER TABLE entries ADD COLUMN note TEXT',
+  'UPDATE entries SET kcal = kcal + 1',
+];
+
+// BEGIN, reading the version, writing the version and COMMIT.
+const RUNNER_STATEMENT_COUNT = 4;
+
+function listIndexes(count: number) {
+  return Array.from({ length: count }, (_, index) => index);
+}
+
+async function readSchema(connection: TestConnection) {
+  const objects = await connection.executeStatement(
+    'SELECT sql FROM sqlite_schema WHERE sql NOT NULL',
+    [],
+  );
+  const [{ user_version }] = await connection.executeStatement('PRAGMA user_version', []);
+  return { version: user_version, statements: objects.map(({ sql }) => sql) };
+}
+
+test('a new database is at version 1', async () => {
+  const { connection } = await createTestStore();
+  expect((await readSchema(connection)).version).toBe(1);
+});
+
+test('a pending migration runs once', async () => {
+  const { database } = await createSeededStore({ entries: [buildQuickEntry({ kcal: 200 })] });
+  await runMigrations(database, [...MIGRATIONS, NEXT_MIGRATION]);
+  await runMigrations(database, [...MIGRATIONS, NEXT_MIGRATION]);
+
+  expect(await listEntriesByDate(database, TODAY)).toMatchObject([{ kcal: 201 }]);
+});
+
+test('a database of a newer version is rejected', async () => {
+  const { database } = await createTestStore();
+  await expect(runMigrations(database, [])).rejects.toThrow(NewerDatabaseError);
+});
+
+test.each(listIndexes(NEXT_MIGRATION.length + RUNNER_STATEMENT_COUNT))(
+  'a failure at statement %d of a migration leaves the schema and the data unchanged',
+  async (statementIndex) => {
+    const entries = [buildQuickEntry()];
+    const { database, connection } = await createSeededStore({ entries });
+    const schemaBefore = await readSchema(connection);
+    failStatementAt(connection, statementIndex);
+
+    await expect(runMigrations(database, [...MIGRATIONS, NEXT_MIGRATION])).rejects.toThrow(
+      'Injected',
+    );
+    expect(await readSchema(connection)).toEqual(schemaBefore);
+    expect(await listEntriesByDate(database, TODAY)).toEqual(entries);
+  },
+);
+
+// The extra statement turns foreign keys on.
+test.each(listIndexes(MIGRATIONS.flat().length + RUNNER_STATEMENT_COUNT + 1))(
+  'a failure at statement %d of the first start leaves an empty database',
+  async (statementIndex) => {
+    const connection = await createTestConnection();
+    failStatementAt(connection, statementIndex);
+
+    await expect(openDatabase(connection)).rejects.toThrow('Injected');
+    expect(await readSchema(connection)).toEqual({ version: 0, statements: [] });
+  },
+);

@@ -1,0 +1,43 @@
+import { findLatestEntryOfFood } from '../database/entryRepository';
+import { findFoodById, listFoodsByText } from '../database/foodRepository';
+import { getSuggestedPortion } from '../domain/portions';
+import type { FoodWithServings, Portion } from '../domain/types';
+import { DuplicateBarcodeError, saveFood } from '../services/journal/foodWrites';
+import { useStoreMutation, type StoreMutation } from './useStoreMutation';
+import { usePagedStoreQuery, useStoreQuery, type PagedList } from './useStoreQuery';
+
+/** Null if `foodId` is null or not stored. */
+export function useStoredFood(foodId: string | null): FoodWithServings | null | undefined {
+  return useStoreQuery({
+    queryKey: ['food', foodId],
+    tables: ['foods'],
+    readData: async (database) => (foodId === null ? null : findFoodById(database, foodId)),
+  });
+}
+
+export function useFoodList(query: string): PagedList<FoodWithServings> {
+  return usePagedStoreQuery({
+    queryKey: ['foodList', query],
+    tables: ['foods'],
+    readPage: (database, page) => listFoodsByText(database, query, page),
+  });
+}
+
+/** The amount last used for `food`, else its default portion. */
+export function useSuggestedPortion(food: FoodWithServings): Portion | undefined {
+  const lastEntry = useStoreQuery({
+    queryKey: ['latestEntryOfFood', food.id],
+    tables: ['entries'],
+    readData: (database) => findLatestEntryOfFood(database, food.id),
+  });
+  return lastEntry === undefined ? undefined : getSuggestedPortion(food, lastEntry);
+}
+
+/** The caller presents a `DuplicateBarcodeError`. */
+export function useSaveFood(): StoreMutation<FoodWithServings, FoodWithServings> {
+  return useStoreMutation(saveFood, {
+    // Deleting a serving clears `servingId` in its entries.
+    tables: ['foods', 'entries'],
+    isHandledError: (error) => error instanceof DuplicateBarcodeError,
+  });
+}

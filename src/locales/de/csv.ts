@@ -1,0 +1,5 @@
+import type { en } from '../en';
+
+export const csv: typeof en.csv = {
+  title: 'Tabelle',
+};

@@ -1,0 +1,27 @@
+import type { en } from '../en';
+
+export const foodEdit: typeof en.foodEdit = {
+  createTitle: 'Neues Lebensmittel',
+  editTitle: 'Lebensmittel ändern',
+  incompleteNotice: 'Hier fehlen noch die Kalorien. Übernimm sie zum Eintragen von der Packung.',
+  name: 'Name',
+  brand: 'Marke',
+  barcode: 'Barcode',
+  invalidBarcode: 'Gib die Ziffern unter den Strichen ein.',
+  duplicateBarcode: '„{{name}}“ hat diesen Barcode schon.',
+  nutrients: 'Nährwerte',
+  baseUnit: 'Grundeinheit',
+  per100: 'pro 100 {{unit}}',
+  per100Imperial: '100 {{unit}} sind {{amount}}.',
+  macroSumTooHigh: 'Eiweiß, Kohlenhydrate und Fett ergeben zusammen mehr als 100 g.',
+  servings: 'Portionen',
+  noServings: 'Mit Scheibe, Tasse oder Stück trägst du ohne Wiegen ein.',
+  addServing: 'Portion hinzufügen',
+  removeServing: 'Portion entfernen',
+  defaultServing: 'Standard',
+  servingName: 'Portionsname',
+  servingNamePlaceholder: 'z. B. Scheibe',
+  servingAmount: 'Menge',
+  save: 'Lebensmittel speichern',
+  saved: '{{name}} gespeichert',
+};

@@ -1,0 +1,5 @@
+import type { en } from '../en';
+
+export const foods: typeof en.foods = {
+  title: 'Lebensmittel',
+};

@@ -1,0 +1,5 @@
+import type { en } from '../en';
+
+export const statistics: typeof en.statistics = {
+  title: 'Statistik',
+};

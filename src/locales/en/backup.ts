@@ -1,0 +1,4 @@
+export const backup = {
+  title: 'Your data',
+  onlineLookup: 'Online lookup',
+};

@@ -1,0 +1,3 @@
+export const foods = {
+  title: 'Foods',
+};

@@ -1,0 +1,3 @@
+export const lookup = {
+  title: 'Scan barcode',
+};

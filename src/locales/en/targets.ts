@@ -1,0 +1,15 @@
+export const targets = {
+  title: 'Targets',
+  calories: 'Calories',
+  sameForAllDays: 'Same for all days',
+  everyDay: 'Every day',
+  caloriesHint: 'Leave a day empty or enter 0 for no target.',
+  macros: 'Macros',
+  macrosHint: 'Optional, in grams per day.',
+  none: 'Not set',
+  history: 'History',
+  historyHint: 'Changes apply from today. Earlier days keep their targets.',
+  effectiveFrom: 'From {{date}}',
+  save: 'Save targets',
+  saved: 'Targets saved',
+};

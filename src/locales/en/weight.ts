@@ -1,0 +1,3 @@
+export const weight = {
+  title: 'Weight',
+};

@@ -1,0 +1,25 @@
+import { createInstance, type i18n } from 'i18next';
+import type { Language } from '../domain/types';
+import { de } from './de';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/**
+ * Hermes has no `Intl.PluralRules`. i18next then selects `_one` for a count of 1 and `_other`
+ * otherwise, which is the rule of both languages.
+ */
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { en: { translation: en }, de: { translation: de } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

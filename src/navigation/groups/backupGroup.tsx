@@ -1,0 +1,5 @@
+export type BackupRoutes = {
+  Import: undefined;
+};
+
+export const backupGroup = null;

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FoodSearch } from '../../components/foods/FoodSearch';
+import { AddEntryTitle } from '../../components/journal/AddEntryTitle';
+import { QuickEntryFields } from '../../components/journal/QuickEntryFields';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenBody } from '../../components/ui/ScreenBody';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { useOpenJournal } from '../../hooks/useOpenJournal';
+import { useQuickEntryForm } from '../../hooks/useQuickEntryForm';
+import type { AppScreenProps } from '../../navigation/routes';
+
+const TABS = ['search', 'quick'] as const;
+
+export function AddEntryScreen({ route }: AppScreenProps<'AddEntry'>): ReactNode {
+  const { t } = useTranslation();
+  const openJournal = useOpenJournal();
+  const [slot, setSlot] = useState(route.params.slot);
+  const [tab, setTab] = useState(route.params.initialTab ?? 'search');
+  // The form lives here, so its text survives a visit to another tab.
+  const { form, saveEntry } = useQuickEntryForm(slot);
+
+  return (
+    <Screen
+      title={<AddEntryTitle slot={slot} onChange={setSlot} />}
+      action={
+        <Button
+          label={t('common.done')}
+          variant="plain"
+          size="compact"
+          onPress={() => openJournal(slot.date)}
+          style={styles.doneButton}
+        />
+      }
+    >
+      <View style={styles.tabs}>
+        <SegmentedControl
+          label={t('addEntry.method')}
+          choices={TABS.map((value) => ({ value, label: t(`addEntry.tabs.${value}`) }))}
+          selectedValue={tab}
+          onSelect={setTab}
+        />
+      </View>
+      {tab === 'search' && <FoodSearch destination={{ kind: 'meal', slot }} />}
+      {tab === 'quick' && (
+        <ScreenBody footer={<Button label={t('common.save')} onPress={saveEntry} />}>
+          <Card>
+            <QuickEntryFields form={form} slot={slot} hasAutoFocus onSlotChange={setSlot} />
+          </Card>
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  doneButton: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataSection } from '../../components/settings/DataSection';
+import { TargetsSection } from '../../components/settings/TargetsSection';
+import { ScreenBody } from '../../components/ui/ScreenBody';
+import { TabScreen } from '../../components/ui/TabScreen';
+import { useTabBarClearance } from '../../hooks/useBottomInset';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const paddingBottom = useTabBarClearance();
+  return (
+    <TabScreen title={t('settings.title')}>
+      <ScreenBody paddingBottom={paddingBottom}>
+        <TargetsSection />
+        <DataSection />
+      </ScreenBody>
+    </TabScreen>
+  );
+}
