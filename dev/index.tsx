@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../src/App';
 import { createPreviewServices } from './previewServices';
+import { suppressClickAfterLongPress } from './touchInput';
+
+suppressClickAfterLongPress();
 
 const services = createPreviewServices(new URLSearchParams(window.location.search));
 

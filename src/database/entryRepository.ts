@@ -18,13 +18,15 @@ const ENTRY_COLUMNS = entrySchema.keyof().options;
 const NUTRIENT_COLUMNS = ['kcal', ...GRAM_NUTRIENTS] as const;
 
 // Breaks ties between entries that were created in the same millisecond.
-const INSERTION_ORDER = sql`rowid`;
+export const INSERTION_ORDER = sql`rowid`;
 
-function toEntryRow(entry: JournalEntry): EntryRow {
+export function toEntryRow(entry: JournalEntry): EntryRow {
   return { ...entry, searchText: buildSearchColumn(entry.label ?? '') };
 }
 
-function selectEntries(database: Database): SelectQueryBuilder<Tables, 'entries', JournalEntry> {
+export function selectEntries(
+  database: Database,
+): SelectQueryBuilder<Tables, 'entries', JournalEntry> {
   return database.selectFrom('entries').select(ENTRY_COLUMNS);
 }
 

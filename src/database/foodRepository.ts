@@ -8,7 +8,7 @@ import { runInTransaction } from './transaction';
 import { upsertRows } from './upsertRows';
 import { buildValueList } from './valueList';
 
-function toFoodRow(food: Food): FoodRow {
+export function toFoodRow(food: Food): FoodRow {
   return {
     ...food,
     isFavorite: Number(food.isFavorite),
@@ -18,7 +18,7 @@ function toFoodRow(food: Food): FoodRow {
   };
 }
 
-function fromFoodRow({ searchText, ...row }: FoodRow): Food {
+export function fromFoodRow({ searchText, ...row }: FoodRow): Food {
   return {
     ...row,
     isFavorite: Boolean(row.isFavorite),
@@ -27,7 +27,10 @@ function fromFoodRow({ searchText, ...row }: FoodRow): Food {
   };
 }
 
-async function attachServings(database: Database, rows: FoodRow[]): Promise<FoodWithServings[]> {
+export async function attachServings(
+  database: Database,
+  rows: FoodRow[],
+): Promise<FoodWithServings[]> {
   if (rows.length === 0) return [];
   const foodIds = rows.map((row) => row.id);
   const servingsByFoodId = await listServingsByFoodId(database, foodIds);

@@ -6,11 +6,11 @@ import { runInTransaction } from './transaction';
 import { upsertRows } from './upsertRows';
 import { buildValueList } from './valueList';
 
-function toServingRow(serving: Serving, position: number): ServingRow {
+export function toServingRow(serving: Serving, position: number): ServingRow {
   return { ...serving, isDefault: Number(serving.isDefault), position };
 }
 
-function fromServingRow({ id, foodId, label, amount, isDefault }: ServingRow): Serving {
+export function fromServingRow({ id, foodId, label, amount, isDefault }: ServingRow): Serving {
   return { id, foodId, label, amount, isDefault: Boolean(isDefault) };
 }
 

@@ -3,7 +3,7 @@ import type { TargetSet } from '../domain/types';
 import type { Database, TargetSetRow } from './tables';
 import { upsertRows } from './upsertRows';
 
-function toTargetSetRow(targetSet: TargetSet): TargetSetRow {
+export function toTargetSetRow(targetSet: TargetSet): TargetSetRow {
   return { ...targetSet, targetsKcal: JSON.stringify(targetSet.targetsKcal) };
 }
 

@@ -8,6 +8,7 @@ export function useOpenFood(): (food: FoodWithServings, destination: FoodDestina
   return (food, destination) => {
     if (isFoodIncomplete(food))
       navigation.navigate('FoodEdit', { mode: 'edit', food, destination });
-    else navigation.navigate('Amount', { food, slot: destination.slot });
+    else if (destination.kind === 'meal')
+      navigation.navigate('Amount', { food, slot: destination.slot });
   };
 }

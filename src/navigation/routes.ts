@@ -14,7 +14,7 @@ export type TabName = 'Journal' | 'Foods' | 'Statistics' | 'Weight' | 'Settings'
 export type TabRoutes = Record<TabName, undefined>;
 
 /** Where a food goes once it has been found, scanned or created. */
-export type FoodDestination = { kind: 'meal'; slot: MealSlot };
+export type FoodDestination = { kind: 'meal'; slot: MealSlot } | { kind: 'recipe' };
 
 type ShellRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

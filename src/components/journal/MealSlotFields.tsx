@@ -22,7 +22,7 @@ export function MealSlotFields({ slot, onChange }: MealSlotFieldsProps): ReactNo
   }
 
   return (
-    <Columns minColumnWidth={160}>
+    <Columns minColumnWidth={156}>
       <DateField
         label={t('common.date')}
         date={slot.date}
