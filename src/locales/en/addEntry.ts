@@ -1,6 +1,13 @@
 export const addEntry = {
   method: 'How to add',
-  tabs: { search: 'Search', quick: 'Quick entry' },
+  tabs: { search: 'Search', recent: 'Recent', scan: 'Scan', quick: 'Quick entry' },
+  addFood: 'Add {{name}}',
+  addFoodAgain: 'Add {{name}} again',
+  actions: {
+    star: 'Add to favorites',
+    unstar: 'Remove from favorites',
+    useAsTemplate: 'Use as template',
+  },
   searchPlaceholder: 'Search foods',
   yourFoods: 'Your foods',
   noMatch: 'No food found',

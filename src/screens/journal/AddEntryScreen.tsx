@@ -14,15 +14,22 @@ import { useOpenJournal } from '../../hooks/useOpenJournal';
 import { useQuickEntryForm } from '../../hooks/useQuickEntryForm';
 import type { AppScreenProps } from '../../navigation/routes';
 
-const TABS = ['search', 'quick'] as const;
+const TABS = ['search', 'recent', 'scan', 'quick'] as const;
+type AddEntryTab = (typeof TABS)[number];
 
-export function AddEntryScreen({ route }: AppScreenProps<'AddEntry'>): ReactNode {
+export function AddEntryScreen({ route, navigation }: AppScreenProps<'AddEntry'>): ReactNode {
   const { t } = useTranslation();
   const openJournal = useOpenJournal();
   const [slot, setSlot] = useState(route.params.slot);
-  const [tab, setTab] = useState(route.params.initialTab ?? 'search');
+  const [tab, setTab] = useState<AddEntryTab>(route.params.initialTab ?? 'search');
   // The form lives here, so its text survives a visit to another tab.
   const { form, saveEntry } = useQuickEntryForm(slot);
+  const destination = { kind: 'meal', slot } as const;
+
+  function selectTab(selectedTab: AddEntryTab): void {
+    if (selectedTab === 'scan') navigation.navigate('Scanner', { destination });
+    else setTab(selectedTab);
+  }
 
   return (
     <Screen
@@ -42,10 +49,10 @@ export function AddEntryScreen({ route }: AppScreenProps<'AddEntry'>): ReactNode
           label={t('addEntry.method')}
           choices={TABS.map((value) => ({ value, label: t(`addEntry.tabs.${value}`) }))}
           selectedValue={tab}
-          onSelect={setTab}
+          onSelect={selectTab}
         />
       </View>
-      {tab === 'search' && <FoodSearch destination={{ kind: 'meal', slot }} />}
+      {tab !== 'quick' && <FoodSearch destination={destination} />}
       {tab === 'quick' && (
         <ScreenBody footer={<Button label={t('common.save')} onPress={saveEntry} />}>
           <Card>
