@@ -34,7 +34,7 @@ export function createQuickSnapshot(
 
 /** False if the entry's food is missing, deleted or incomplete, or its base unit has changed. */
 export function canRecalculateEntry(
-  entry: EntrySnapshot,
+  entry: Pick<EntrySnapshot, 'baseUnit'>,
   food: FoodWithServings | null,
 ): food is FoodWithServings {
   return (

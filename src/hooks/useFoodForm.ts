@@ -39,7 +39,7 @@ export interface FoodForm extends ValidatedForm<FoodFormInput, FoodWithServings>
   isSourceIncomplete: boolean;
 }
 
-function getInitialFood(source: FoodFormSource, generateId: () => string): FoodWithServings {
+export function getInitialFood(source: FoodFormSource, generateId: () => string): FoodWithServings {
   if (source.mode === 'create') {
     return {
       ...createOwnFood(generateId(), source.name ?? ''),

@@ -41,6 +41,14 @@ export function useJournalMenus(): JournalMenus {
     return { label, icon: 'copy-outline', onSelect: copyToPickedDate };
   }
 
+  function createRecipeAction(mealEntries: JournalEntry[]): MenuAction {
+    return {
+      label: t('recipe.saveMeal'),
+      icon: 'book-outline',
+      onSelect: () => navigation.navigate('RecipeEdit', { mode: 'create', mealEntries }),
+    };
+  }
+
   function createDeleteAction(label: string, entries: JournalEntry[]): MenuAction {
     return {
       label,
@@ -80,6 +88,7 @@ export function useJournalMenus(): JournalMenus {
     ],
     getMealActions: ({ slot, entries }) => [
       createCopyAction(t('journal.copyMeal'), slot.date, entries),
+      ...(entries.some(({ kind }) => kind === 'food') ? [createRecipeAction(entries)] : []),
       createDeleteAction(t('journal.deleteMeal'), entries),
     ],
     getDayActions: ({ date, entries }) => [

@@ -6,9 +6,12 @@ import { useAppNavigation, type FoodDestination } from '../navigation/routes';
 export function useOpenFood(): (food: FoodWithServings, destination: FoodDestination) => void {
   const navigation = useAppNavigation();
   return (food, destination) => {
-    if (isFoodIncomplete(food))
+    if (isFoodIncomplete(food)) {
       navigation.navigate('FoodEdit', { mode: 'edit', food, destination });
-    else if (destination.kind === 'meal')
+    } else if (destination.kind === 'meal') {
       navigation.navigate('Amount', { food, slot: destination.slot });
+    } else {
+      navigation.navigate('IngredientAmount', { food });
+    }
   };
 }

@@ -7,6 +7,7 @@ import { foodEdit } from './de/foodEdit';
 import { foods } from './de/foods';
 import { journal } from './de/journal';
 import { lookup } from './de/lookup';
+import { recipe } from './de/recipe';
 import { settings } from './de/settings';
 import { statistics } from './de/statistics';
 import { targets } from './de/targets';
@@ -23,6 +24,7 @@ export const de: typeof en = {
   foods,
   journal,
   lookup,
+  recipe,
   settings,
   statistics,
   targets,

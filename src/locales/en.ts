@@ -7,6 +7,7 @@ import { foodEdit } from './en/foodEdit';
 import { foods } from './en/foods';
 import { journal } from './en/journal';
 import { lookup } from './en/lookup';
+import { recipe } from './en/recipe';
 import { settings } from './en/settings';
 import { statistics } from './en/statistics';
 import { targets } from './en/targets';
@@ -23,6 +24,7 @@ export const en = {
   foods,
   journal,
   lookup,
+  recipe,
   settings,
   statistics,
   targets,

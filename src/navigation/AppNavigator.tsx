@@ -8,6 +8,7 @@ import { AppStack, SHEET_OPTIONS } from './AppStack';
 import { backupGroup } from './groups/backupGroup';
 import { foodGroup } from './groups/foodGroup';
 import { journalGroup } from './groups/journalGroup';
+import { recipeGroup } from './groups/recipeGroup';
 import { settingsGroup } from './groups/settingsGroup';
 import { weightGroup } from './groups/weightGroup';
 import { renderScreenLayout } from './screenLayout';
@@ -36,6 +37,7 @@ export function AppNavigator(): ReactNode {
           <AppStack.Screen name="Dialog" component={DialogScreen} options={SHEET_OPTIONS} />
           {journalGroup}
           {foodGroup}
+          {recipeGroup}
           {weightGroup}
           {settingsGroup}
           {backupGroup}

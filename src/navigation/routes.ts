@@ -7,6 +7,7 @@ import type { MealSlot } from '../domain/types';
 import type { BackupRoutes } from './groups/backupGroup';
 import type { FoodRoutes } from './groups/foodGroup';
 import type { JournalRoutes } from './groups/journalGroup';
+import type { RecipeRoutes } from './groups/recipeGroup';
 import type { SettingsRoutes } from './groups/settingsGroup';
 import type { WeightRoutes } from './groups/weightGroup';
 
@@ -25,6 +26,7 @@ type ShellRoutes = {
 export type AppRoutes = ShellRoutes &
   JournalRoutes &
   FoodRoutes &
+  RecipeRoutes &
   WeightRoutes &
   SettingsRoutes &
   BackupRoutes;

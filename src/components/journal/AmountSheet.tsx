@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSameSlot } from '../../domain/meals';
 import type { MealSlot, Nutrients, Portion } from '../../domain/types';
@@ -10,7 +10,7 @@ import { MealSlotFields } from './MealSlotFields';
 import { NutrientPreview } from './NutrientPreview';
 import { PortionControls } from './PortionControls';
 
-interface AmountSheetProps extends PortionFormOptions {
+interface AmountSheetProps extends PortionFormOptions, PropsWithChildren {
   title: string;
   subtitle: string;
   initialSlot: MealSlot;
@@ -48,6 +48,7 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
     >
       <NutrientPreview nutrients={portion && calculateNutrients(portion)} />
       <PortionControls portionForm={portionForm} />
+      {props.children}
       <MealSlotFields slot={slot} onChange={setSlot} />
     </Sheet>
   );

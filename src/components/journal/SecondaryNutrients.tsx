@@ -1,34 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useFormatter } from '../../context/PreferencesContext';
-import { SECONDARY_NUTRIENTS, type Nutrients } from '../../domain/types';
-import { AppText } from '../ui/AppText';
-import { Caption } from '../ui/Caption';
-import { Columns } from '../ui/Columns';
+import { SECONDARY_NUTRIENTS, type GramNutrient } from '../../domain/types';
+import { NutrientAmounts } from './NutrientAmounts';
 
 interface SecondaryNutrientsProps {
-  nutrients: Nutrients;
+  nutrients: Record<GramNutrient, number | null>;
 }
 
 /** Sugar, fiber and salt side by side. */
 export function SecondaryNutrients({ nutrients }: SecondaryNutrientsProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatNutrient } = useFormatter();
-  return (
-    <Columns minColumnWidth={80}>
-      {SECONDARY_NUTRIENTS.map((nutrient) => {
-        const label = t(`common.nutrients.${nutrient}`);
-        const amount = formatNutrient(nutrients[nutrient], nutrient);
-        return (
-          <View key={nutrient} accessible role="group" aria-label={`${label} ${amount}`}>
-            <AppText variant="heading" align="center">
-              {amount}
-            </AppText>
-            <Caption align="center">{label}</Caption>
-          </View>
-        );
-      })}
-    </Columns>
-  );
+  return <NutrientAmounts names={SECONDARY_NUTRIENTS} nutrients={nutrients} />;
 }

@@ -1,18 +1,41 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FavoriteButton } from '../../components/foods/FavoriteButton';
 import { AmountSheet } from '../../components/journal/AmountSheet';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { createFoodSnapshot } from '../../domain/entries';
+import { sumNutrients } from '../../domain/nutrients';
+import { splitRecipePortion } from '../../domain/recipes';
+import type { EntrySnapshot, MealSlot, Portion } from '../../domain/types';
 import { useEntryMutations } from '../../hooks/useEntryMutations';
 import { useFoodLabels } from '../../hooks/useFoodLabels';
 import { useSuggestedPortion } from '../../hooks/useFoods';
+import { useLoggableIngredients } from '../../hooks/useIngredients';
 import type { AppScreenProps } from '../../navigation/routes';
 
 export function AmountScreen({ route }: AppScreenProps<'Amount'>): ReactNode {
   const { food, slot: initialSlot } = route.params;
+  const { t } = useTranslation();
   const { getFoodDescription } = useFoodLabels();
-  const { logFoods } = useEntryMutations();
+  const { logFoods, addEntries } = useEntryMutations();
+  const [logsIngredients, setLogsIngredients] = useState(false);
   const initialPortion = useSuggestedPortion(food);
-  if (!initialPortion) return null;
+  const ingredients = useLoggableIngredients(food.recipe?.ingredients ?? []);
+  if (!initialPortion || !ingredients) return null;
+
+  const recipeToSplit = logsIngredients && food.recipe ? { ...food.recipe, ingredients } : null;
+
+  function createSnapshots(portion: Portion): EntrySnapshot[] {
+    return recipeToSplit
+      ? splitRecipePortion(recipeToSplit, portion)
+      : [createFoodSnapshot(food, portion)];
+  }
+
+  function savePortion(portion: Portion, slot: MealSlot): Promise<boolean> {
+    return recipeToSplit
+      ? addEntries(createSnapshots(portion).map((snapshot) => ({ ...snapshot, ...slot })))
+      : logFoods([{ food, portion }], slot);
+  }
 
   return (
     <AmountSheet
@@ -23,8 +46,16 @@ export function AmountScreen({ route }: AppScreenProps<'Amount'>): ReactNode {
       initialPortion={initialPortion}
       initialSlot={initialSlot}
       renderActions={() => <FavoriteButton food={food} />}
-      calculateNutrients={(portion) => createFoodSnapshot(food, portion)}
-      onSave={(portion, slot) => logFoods([{ food, portion }], slot)}
-    />
+      calculateNutrients={(portion) => sumNutrients(createSnapshots(portion))}
+      onSave={savePortion}
+    >
+      {food.recipe && (
+        <SwitchRow
+          title={t('recipe.logIngredients')}
+          isOn={logsIngredients}
+          onChange={setLogsIngredients}
+        />
+      )}
+    </AmountSheet>
   );
 }

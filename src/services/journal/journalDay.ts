@@ -1,5 +1,4 @@
 import { listEntriesByDate } from '../../database/entryRepository';
-import { listFoodsByIds } from '../../database/foodRepository';
 import type { Database } from '../../database/tables';
 import { addDays } from '../../domain/dates';
 import { recalculateEntry } from '../../domain/entries';
@@ -12,6 +11,7 @@ import {
   type MealSlot,
   type Nutrients,
 } from '../../domain/types';
+import { pairWithCurrentFoods } from './currentFoods';
 
 export interface JournalMeal {
   slot: MealSlot;
@@ -30,12 +30,12 @@ export interface JournalDay {
 
 async function readRepeatDrafts(database: Database, date: LocalDate): Promise<EntryDraft[]> {
   const entries = await listEntriesByDate(database, addDays(date, -1));
-  const foodIds = entries.flatMap((entry) => entry.foodId ?? []);
-  const foods = await listFoodsByIds(database, foodIds);
-  return entries.map((entry) => {
-    const food = foods.find(({ id }) => id === entry.foodId) ?? null;
-    return { ...recalculateEntry(entry, food), date, meal: entry.meal };
-  });
+  const pairs = await pairWithCurrentFoods(database, entries);
+  return pairs.map(([entry, food]) => ({
+    ...recalculateEntry(entry, food),
+    date,
+    meal: entry.meal,
+  }));
 }
 
 export async function readJournalDay(database: Database, date: LocalDate): Promise<JournalDay> {

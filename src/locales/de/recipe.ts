@@ -1,0 +1,30 @@
+import type { en } from '../en';
+
+export const recipe: typeof en.recipe = {
+  createTitle: 'Neues Rezept',
+  editTitle: 'Rezept ändern',
+  saveMeal: 'Als Rezept speichern',
+  namePlaceholder: 'z. B. Linsensuppe',
+  ingredients: 'Zutaten',
+  addIngredient: 'Zutat hinzufügen',
+  addToRecipe: 'Zum Rezept hinzufügen',
+  removeIngredient: '{{name}} entfernen',
+  noIngredients: 'Füge mindestens eine Zutat hinzu.',
+  tooManyIngredients: 'Ein Rezept kann bis zu {{max}} Zutaten haben.',
+  quickEntriesOmitted_one: '1 Schnelleintrag wird nicht übernommen, weil er keine Menge hat.',
+  quickEntriesOmitted_other:
+    '{{count}} Schnelleinträge werden nicht übernommen, weil sie keine Menge haben.',
+  portions: 'Portionen',
+  portionTooLarge: 'Eine Portion kann bis zu {{amount}} wiegen. Gib mehr Portionen an.',
+  cookedWeight: 'Gewicht nach dem Kochen (optional)',
+  cookedWeightHint: 'Ohne Angabe gilt das Gewicht der Zutaten: {{amount}}.',
+  weightTooLow: 'Gib ein höheres Gewicht ein. So viele Nährstoffe passen nicht in so wenig Essen.',
+  servingLabel: 'Portion',
+  onePortion: '1 Portion',
+  perPortion: 'Pro Portion',
+  perAmount: 'Pro {{amount}}',
+  partial: 'teilweise',
+  partialHint: 'Teilweise: Bei mindestens einer Zutat fehlt dieser Wert.',
+  logIngredients: 'Zutaten einzeln eintragen',
+  save: 'Rezept speichern',
+};
