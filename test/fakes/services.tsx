@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { DateWheelProps } from '../../src/services/device/AppServices';
 import { createFakeFiles } from './files';
+import { createFakeFoodLookup } from './foodLookup';
 import type { TestConnection } from './sqlConnection';
 import { generateTestId } from './store';
 
@@ -15,6 +16,7 @@ export function createFakeServices(connection: TestConnection) {
     clock: { getNow: () => new Date() },
     generateId: generateTestId,
     files: createFakeFiles(),
+    foodLookup: createFakeFoodLookup(),
     playHaptic: jest.fn(),
     DateWheel: FakeDateWheel,
   };

@@ -3,6 +3,7 @@ import type { ColorScheme } from '../../constants/colors';
 import type { SqlConnection } from '../../database/SqlConnection';
 import type { DateRange, LocalDate } from '../../domain/types';
 import type { FileService } from '../FileService';
+import type { FoodLookup } from '../openFoodFacts/FoodLookup';
 import type { Clock } from '../Store';
 
 export type HapticKind = 'selection' | 'success' | 'warning';
@@ -22,6 +23,7 @@ export interface AppServices {
   clock: Clock;
   generateId(): string;
   files: FileService;
+  foodLookup: FoodLookup;
   playHaptic(kind: HapticKind): void;
   DateWheel: ComponentType<DateWheelProps>;
 }

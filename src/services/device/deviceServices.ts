@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { AppServices } from './AppServices';
 import { deviceFiles } from './files';
+import { createDeviceFoodLookup } from './foodLookup';
 import { playHaptic } from './haptics';
 import { NativeDateWheel } from './NativeDateWheel';
 import { openSqliteConnection } from './sqliteConnection';
@@ -13,6 +14,7 @@ export function createDeviceServices(): AppServices {
     clock: { getNow: () => new Date() },
     generateId: randomUUID,
     files: deviceFiles,
+    foodLookup: createDeviceFoodLookup(),
     playHaptic,
     DateWheel: NativeDateWheel,
   };

@@ -1,0 +1,39 @@
+import { findFoodByBarcode } from '../../database/foodRepository';
+import type { Database } from '../../database/tables';
+import type { FoodWithServings } from '../../domain/types';
+import {
+  LookupError,
+  type FoodLookup,
+  type LookupErrorReason,
+  type LookupOptions,
+} from './FoodLookup';
+
+/** `disabled` means that online lookup is off. */
+export type LookupFailure = LookupErrorReason | 'miss' | 'disabled';
+
+export type BarcodeResolution =
+  { status: 'found'; food: FoodWithServings } | { status: LookupFailure };
+
+interface FoodSources {
+  database: Database;
+  /** Null while online lookup is off. */
+  foodLookup: FoodLookup | null;
+}
+
+/** Tries own foods, then cached foods, then the online database. It stores nothing. */
+export async function resolveBarcode(
+  { database, foodLookup }: FoodSources,
+  barcode: string,
+  options: LookupOptions,
+): Promise<BarcodeResolution> {
+  const storedFood = await findFoodByBarcode(database, barcode);
+  if (storedFood) return { status: 'found', food: storedFood };
+  if (!foodLookup) return { status: 'disabled' };
+  try {
+    const food = await foodLookup.findByBarcode(barcode, options);
+    return food ? { status: 'found', food } : { status: 'miss' };
+  } catch (error) {
+    if (error instanceof LookupError) return { status: error.reason };
+    throw error;
+  }
+}
