@@ -23,7 +23,11 @@ function createDriver(sqlConnection: SqlConnection): Driver {
   }
 
   return {
-    init: () => executeCommand('PRAGMA foreign_keys = ON'),
+    async init() {
+      await executeCommand('PRAGMA foreign_keys = ON');
+      // Overwrites deleted rows, which would otherwise stay readable in the file's free pages.
+      await executeCommand('PRAGMA secure_delete = ON');
+    },
     async acquireConnection() {
       await mutex.acquire();
       return connection;
@@ -31,7 +35,14 @@ function createDriver(sqlConnection: SqlConnection): Driver {
     releaseConnection: async () => mutex.release(),
     beginTransaction: () => executeCommand('BEGIN'),
     commitTransaction: () => executeCommand('COMMIT'),
-    rollbackTransaction: () => executeCommand('ROLLBACK'),
+    async rollbackTransaction() {
+      try {
+        await executeCommand('ROLLBACK');
+      } catch (error) {
+        // On a full disk SQLite can roll back by itself. This error would then hide the cause.
+        if (!String(error).includes('no transaction is active')) throw error;
+      }
+    },
     destroy: () => sqlConnection.closeConnection(),
   };
 }

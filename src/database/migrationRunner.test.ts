@@ -37,6 +37,11 @@ test('a new database is at version 1', async () => {
   expect((await readSchema(connection)).version).toBe(1);
 });
 
+test('the schema of a new database matches its snapshot', async () => {
+  const { connection } = await createTestStore();
+  expect((await readSchema(connection)).statements.join(';\n')).toMatchSnapshot();
+});
+
 test('a pending migration runs once', async () => {
   const { database } = await createSeededStore({ entries: [buildQuickEntry({ kcal: 200 })] });
   await runMigrations(database, [...MIGRATIONS, NEXT_MIGRATION]);
@@ -66,8 +71,8 @@ test.each(listIndexes(NEXT_MIGRATION.length + RUNNER_STATEMENT_COUNT))(
   },
 );
 
-// The extra statement turns foreign keys on.
-test.each(listIndexes(MIGRATIONS.flat().length + RUNNER_STATEMENT_COUNT + 1))(
+// The two extra statements turn on foreign keys and secure deletion.
+test.each(listIndexes(MIGRATIONS.flat().length + RUNNER_STATEMENT_COUNT + 2))(
   'a failure at statement %d of the first start leaves an empty database',
   async (statementIndex) => {
     const connection = await createTestConnection();

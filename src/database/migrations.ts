@@ -91,6 +91,21 @@ const INITIAL_SCHEMA: Migration = [
     language TEXT NOT NULL,
     onlineLookup INTEGER NOT NULL
   )`,
+
+  `CREATE TABLE backupStatus (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    lastExportDate TEXT,
+    lastImportDate TEXT,
+    isImportUndone INTEGER NOT NULL
+  )`,
+
+  // The state that "Undo last import" restores. A migration of a table must also migrate its copy.
+  'CREATE TABLE foodsUndo AS SELECT * FROM foods',
+  'CREATE TABLE servingsUndo AS SELECT * FROM servings',
+  'CREATE TABLE entriesUndo AS SELECT * FROM entries',
+  'CREATE TABLE weightsUndo AS SELECT * FROM weights',
+  'CREATE TABLE targetSetsUndo AS SELECT * FROM targetSets',
+  'CREATE TABLE settingsUndo AS SELECT * FROM settings',
 ];
 
 /** Index n migrates version n to n + 1. Append only: a released migration never changes. */

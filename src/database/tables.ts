@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type {
   Food,
   JournalEntry,
+  LocalDate,
   Serving,
   Settings,
   TargetSet,
@@ -39,6 +40,13 @@ interface SettingsRow extends Omit<Settings, 'onlineLookup'> {
   onlineLookup: SqlBoolean;
 }
 
+interface BackupStatusRow {
+  id: number;
+  lastExportDate: LocalDate | null;
+  lastImportDate: LocalDate | null;
+  isImportUndone: SqlBoolean;
+}
+
 export interface Tables {
   foods: FoodRow;
   servings: ServingRow;
@@ -46,7 +54,18 @@ export interface Tables {
   weights: WeightEntry;
   targetSets: TargetSetRow;
   settings: SettingsRow;
+  backupStatus: BackupStatusRow;
 }
+
+/** The tables that an export holds. Each one comes after the tables that it references. */
+export const JOURNAL_TABLES = [
+  'foods',
+  'servings',
+  'entries',
+  'weights',
+  'targetSets',
+  'settings',
+] as const;
 
 /** The database or an open transaction. Repositories accept both. */
 export type Database = Kysely<Tables>;
