@@ -1,0 +1,93 @@
+import type { FoodCategory } from '../../src/domain/foodCategories';
+import { NUMBER_RANGES } from '../../src/domain/limits';
+import { SALT_GRAMS_PER_SODIUM_GRAM } from '../../src/domain/nutrients';
+import { roundHalfUp } from '../../src/domain/rounding';
+import type { Nutrients } from '../../src/domain/types';
+import { convertToMetric } from '../../src/domain/units';
+import {
+  RECORD_NUTRIENTS,
+  type CatalogRecord,
+  type ServingRecord,
+} from '../../src/services/catalog/catalogRecords';
+import type { FoodLabel } from './foodLabels';
+import type { UsdaFood } from './usdaArchive';
+
+const FLUID_OUNCES_PER_CUP = 8;
+const MILLIGRAMS_PER_GRAM = 1000;
+
+/** Smaller servings keep one decimal; larger ones are whole grams or milliliters. */
+const SMALL_SERVING_LIMIT = 20;
+
+function getRequiredValue(
+  food: UsdaFood,
+  table: 'nutrients' | 'gramsByMeasure',
+  name: string,
+): number {
+  const value = food[table].get(name);
+  if (value === undefined) throw new Error(`"${food.description}" has no "${name}" in ${table}`);
+  return value;
+}
+
+/** An ounce weighs the same for every food, so it needs no measure in the archive. */
+function getMeasureGrams(food: UsdaFood, measure: string): number {
+  return measure === 'oz'
+    ? convertToMetric(1, 'oz')
+    : getRequiredValue(food, 'gramsByMeasure', measure);
+}
+
+function getMeasureFluidOunces(measure: string): number {
+  const statedCount = /([\d.]+) fl oz/.exec(measure)?.[1];
+  if (statedCount) return Number(statedCount);
+  if (/^(fl oz|fluid ounce)$/.test(measure)) return 1;
+  if (/^(serving 1 )?cup$/.test(measure)) return FLUID_OUNCES_PER_CUP;
+  throw new Error(`volumeMeasure "${measure}" is neither a cup nor fluid ounces`);
+}
+
+/** Returns g/ml. */
+function calculateDensity(food: UsdaFood, volumeMeasure: string): number {
+  const milliliters = convertToMetric(getMeasureFluidOunces(volumeMeasure), 'fl oz');
+  return getMeasureGrams(food, volumeMeasure) / milliliters;
+}
+
+/** Converts to the conventions of a European label: carbs without fiber, and salt for sodium. */
+function convertNutrients(food: UsdaFood): Nutrients {
+  const fiber = food.nutrients.get('Fiber') ?? null;
+  const sodiumMg = food.nutrients.get('Sodium') ?? null;
+  return {
+    // USDA gives 902 kcal for animal fats.
+    kcal: Math.min(getRequiredValue(food, 'nutrients', 'Energy'), NUMBER_RANGES.kcal100.max),
+    protein: getRequiredValue(food, 'nutrients', 'Protein'),
+    carbs: Math.max(getRequiredValue(food, 'nutrients', 'Carbs') - (fiber ?? 0), 0),
+    fat: getRequiredValue(food, 'nutrients', 'Fat'),
+    sugar: food.nutrients.get('Sugars') ?? null,
+    fiber,
+    salt: sodiumMg === null ? null : (sodiumMg / MILLIGRAMS_PER_GRAM) * SALT_GRAMS_PER_SODIUM_GRAM,
+  };
+}
+
+/** Joins the text of `label` with the numbers of `food`. Throws if they describe different foods. */
+export function buildCatalogRecord(
+  label: FoodLabel,
+  category: FoodCategory,
+  food: UsdaFood,
+): CatalogRecord {
+  const { usdaId, usdaDescription, en, de, popularity, volumeMeasure } = label;
+  if (usdaDescription !== food.description) {
+    throw new Error(`USDA id ${usdaId} is "${food.description}", not "${usdaDescription}"`);
+  }
+  const gramsPerBaseUnit = volumeMeasure ? calculateDensity(food, volumeMeasure) : 1;
+
+  const nutrientsPer100g = convertNutrients(food);
+  const nutrientValues = RECORD_NUTRIENTS.map((nutrient) => {
+    const value = nutrientsPer100g[nutrient];
+    const fractionDigits = nutrient === 'salt' ? 3 : 2;
+    return value === null ? null : roundHalfUp(value * gramsPerBaseUnit, fractionDigits);
+  });
+
+  const servings: ServingRecord[] = label.servings.map(({ unit, count, measure }) => {
+    const amount = (count * getMeasureGrams(food, measure)) / gramsPerBaseUnit;
+    return [unit, roundHalfUp(amount, amount < SMALL_SERVING_LIMIT ? 1 : 0)];
+  });
+
+  return [{ en, de }, category, popularity, volumeMeasure ? 'ml' : 'g', nutrientValues, servings];
+}

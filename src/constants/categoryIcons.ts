@@ -1,0 +1,28 @@
+import type { FoodCategory } from '../domain/foodCategories';
+
+export const CATEGORY_ICONS = {
+  fruit: 'nutrition-outline',
+  vegetables: 'leaf-outline',
+  legumes: 'apps-outline',
+  nuts: 'flower-outline',
+  grains: 'sunny-outline',
+  bread: 'basket-outline',
+  cakes: 'pie-chart-outline',
+  eggs: 'egg-outline',
+  dairy: 'beaker-outline',
+  cheese: 'prism-outline',
+  meat: 'flame-outline',
+  sausages: 'layers-outline',
+  fish: 'fish-outline',
+  fats: 'water-outline',
+  sauces: 'color-fill-outline',
+  spices: 'sparkles-outline',
+  sweets: 'ice-cream-outline',
+  snacks: 'shapes-outline',
+  soups: 'restaurant-outline',
+  dishes: 'restaurant-outline',
+  fastFood: 'fast-food-outline',
+  drinks: 'pint-outline',
+  hotDrinks: 'cafe-outline',
+  alcohol: 'wine-outline',
+} as const satisfies Record<FoodCategory, string>;
