@@ -38,7 +38,7 @@ function getMeasureGrams(food: UsdaFood, measure: string): number {
 function getMeasureFluidOunces(measure: string): number {
   const statedCount = /([\d.]+) fl oz/.exec(measure)?.[1];
   if (statedCount) return Number(statedCount);
-  if (/^(fl oz|fluid ounce)$/.test(measure)) return 1;
+  if (/^(fl oz|fluid ounce)/.test(measure)) return 1;
   if (/^(serving 1 )?cup$/.test(measure)) return FLUID_OUNCES_PER_CUP;
   throw new Error(`volumeMeasure "${measure}" is neither a cup nor fluid ounces`);
 }

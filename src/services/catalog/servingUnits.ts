@@ -20,6 +20,7 @@ export const SERVING_LABELS = {
   thinSlice: { en: 'thin slice', de: 'dünne Scheibe' },
   largeSlice: { en: 'large slice', de: 'große Scheibe' },
   pizza: { en: 'whole pizza', de: 'ganze Pizza' },
+  cherryTomato: { en: 'cherry tomato', de: 'Kirschtomate' },
   cup: { en: 'cup', de: 'Tasse' },
   tbsp: { en: 'tbsp', de: 'EL' },
   tsp: { en: 'tsp', de: 'TL' },
