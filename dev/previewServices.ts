@@ -1,5 +1,6 @@
 import type { AppServices } from '../src/services/device/AppServices';
 import { browserFiles } from './browserFiles';
+import { createPreviewCamera } from './previewCamera';
 import { openPreviewConnection } from './previewDatabase';
 import { PreviewDateWheel } from './PreviewDateWheel';
 import { createPreviewFoodLookup } from './previewFoodLookup';
@@ -11,7 +12,9 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
     openConnection: () => openPreviewConnection(parameters.get('data') ?? 'demo', sources),
     files: browserFiles,
     foodLookup: createPreviewFoodLookup(parameters.get('lookup')),
+    camera: createPreviewCamera(parameters.get('camera')),
     playHaptic: () => undefined,
+    setNativeTheme: () => undefined,
     DateWheel: PreviewDateWheel,
   };
 }

@@ -7,7 +7,7 @@ import { useStore } from '../context/StoreContext';
 import { resolveBarcode, type BarcodeResolution } from '../services/openFoodFacts/barcodeResolver';
 
 interface BarcodeResolver {
-  /** The barcode of the running lookup. */
+  /** The barcode of the running online request. A stored food never sets it. */
   pendingBarcode: string | null;
   /** Resolves to null if the lookup was cancelled. */
   startLookup(barcode: string): Promise<BarcodeResolution | null>;
@@ -34,9 +34,9 @@ export function useBarcodeResolver(): BarcodeResolver {
     controller.current = new AbortController();
     const { signal } = controller.current;
     const sources = { database, foodLookup: settings.onlineLookup ? foodLookup : null };
-    setPendingBarcode(barcode);
+    const options = { language, signal, onRequestStart: () => setPendingBarcode(barcode) };
     try {
-      const resolution = await resolveBarcode(sources, barcode, { language, signal });
+      const resolution = await resolveBarcode(sources, barcode, options);
       if (signal.aborted) return null;
       setPendingBarcode(null);
       return resolution;

@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import type { DateWheelProps } from '../../src/services/device/AppServices';
+import { createFakeCamera } from './camera';
 import { createFakeFiles } from './files';
 import { createFakeFoodLookup } from './foodLookup';
 import type { TestConnection } from './sqlConnection';
@@ -17,7 +18,9 @@ export function createFakeServices(connection: TestConnection) {
     generateId: generateTestId,
     files: createFakeFiles(),
     foodLookup: createFakeFoodLookup(),
+    camera: createFakeCamera(),
     playHaptic: jest.fn(),
+    setNativeTheme: jest.fn(),
     DateWheel: FakeDateWheel,
   };
 }

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FormTextField } from '../ui/FormFields';
+import { BarcodeField } from './BarcodeField';
+
+// Fits 13 digits beside the scan button.
+const MIN_COLUMN_WIDTH = 190;
 
 export function FoodIdentityCard(): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
       <FormTextField name="name" nextName="brand" label={t('foodEdit.name')} />
-      <Columns minColumnWidth={150}>
+      <Columns minColumnWidth={MIN_COLUMN_WIDTH}>
         <FormTextField name="brand" nextName="barcode" label={t('foodEdit.brand')} />
-        <FormTextField
-          name="barcode"
-          nextName="kcal"
-          label={t('foodEdit.barcode')}
-          inputMode="numeric"
-        />
+        <BarcodeField />
       </Columns>
     </Card>
   );

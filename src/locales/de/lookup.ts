@@ -9,6 +9,44 @@ export const lookup: typeof en.lookup = {
     unavailable: 'Online-Suche nicht verfügbar',
     disabled: 'Online-Suche nicht verfügbar',
   },
+  scanner: {
+    torch: 'Taschenlampe',
+    type: 'Barcode eintippen',
+    placeholder: 'Ziffern unter den Strichen',
+    submit: 'Weiter',
+    repeat: 'Dieses Produkt erneut scannen',
+    scanAgain: 'Neu scannen',
+    pending: 'Produkt wird gesucht …',
+    notStored:
+      '{{barcode}} ist noch nicht gespeichert. Einmal angelegt, klappt der Scan auch offline.',
+    lookupOff:
+      '{{barcode}} ist noch nicht gespeichert, und die Online-Suche ist in den Optionen ausgeschaltet.',
+    incomplete: {
+      title: 'Produkt unvollständig',
+      message: 'Bei „{{name}}“ fehlen die Kalorien. Übernimm sie einmal von der Packung.',
+      action: 'Kalorien ergänzen',
+    },
+  },
+  camera: {
+    undetermined: {
+      title: 'Mit der Kamera scannen',
+      message: 'Tarebook braucht die Kamera, um Barcodes zu lesen, und macht keine Fotos.',
+      action: 'Kamera verwenden',
+    },
+    denied: {
+      title: 'Kein Zugriff auf die Kamera',
+      message:
+        'Tarebook liest Barcodes mit der Kamera. Erlaube den Zugriff oder tippe die Ziffern ein.',
+      action: 'Kamera erlauben',
+    },
+    unavailable: {
+      title: 'Kamera nicht verfügbar',
+      message:
+        'Vielleicht nutzt eine andere App sie gerade. Du kannst die Ziffern unten eintippen.',
+      action: 'Kamera neu starten',
+    },
+    openSettings: 'Einstellungen öffnen',
+  },
   online: {
     title: 'Online-Treffer',
     submit: 'Online nach „{{query}}“ suchen',

@@ -7,6 +7,40 @@ export const lookup = {
     unavailable: 'Online search unavailable',
     disabled: 'Online search unavailable',
   },
+  scanner: {
+    torch: 'Torch',
+    type: 'Type the barcode',
+    placeholder: 'Digits below the bars',
+    submit: 'Continue',
+    repeat: 'Scan this product again',
+    scanAgain: 'Scan again',
+    pending: 'Looking up the product…',
+    notStored: '{{barcode}} isn’t in your foods yet. Add it once and it scans offline too.',
+    lookupOff: '{{barcode}} isn’t in your foods yet, and online lookup is off in Settings.',
+    incomplete: {
+      title: 'Incomplete product',
+      message: '“{{name}}” has no calories yet. Copy them from the label once.',
+      action: 'Add calories',
+    },
+  },
+  camera: {
+    undetermined: {
+      title: 'Scan with your camera',
+      message: 'Tarebook needs the camera to read barcodes. It takes no photos.',
+      action: 'Use camera',
+    },
+    denied: {
+      title: 'Camera access is off',
+      message: 'Tarebook needs the camera to read barcodes. Allow it, or type the digits below.',
+      action: 'Allow camera',
+    },
+    unavailable: {
+      title: 'Camera unavailable',
+      message: 'Another app may be using it. You can type the digits below.',
+      action: 'Restart camera',
+    },
+    openSettings: 'Open settings',
+  },
   online: {
     title: 'Online results',
     submit: 'Search online for “{{query}}”',

@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import type { AppServices } from './AppServices';
+import { deviceCamera } from './camera';
 import { deviceFiles } from './files';
 import { createDeviceFoodLookup } from './foodLookup';
 import { playHaptic } from './haptics';
 import { NativeDateWheel } from './NativeDateWheel';
+import { setNativeTheme } from './nativeTheme';
 import { openSqliteConnection } from './sqliteConnection';
 
 const DATABASE_NAME = 'tarebook.db';
@@ -15,7 +17,9 @@ export function createDeviceServices(): AppServices {
     generateId: randomUUID,
     files: deviceFiles,
     foodLookup: createDeviceFoodLookup(),
+    camera: deviceCamera,
     playHaptic,
+    setNativeTheme,
     DateWheel: NativeDateWheel,
   };
 }

@@ -5,7 +5,7 @@ import type { FoodLookup } from '../openFoodFacts/FoodLookup';
 /** Open Food Facts asks for `AppName/Version (ContactEmail)`. */
 function buildUserAgent(): string {
   const product = `Tarebook/${Constants.expoConfig?.version}`;
-  const contact = Constants.expoConfig?.extra?.openFoodFactsContact;
+  const contact = Constants.expoConfig?.extra?.contactEmail;
   return contact ? `${product} (${contact})` : product;
 }
 

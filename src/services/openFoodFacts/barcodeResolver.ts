@@ -20,15 +20,23 @@ interface FoodSources {
   foodLookup: FoodLookup | null;
 }
 
+interface ResolveOptions extends LookupOptions {
+  /** Called if the barcode is not stored and an online request starts. */
+  onRequestStart(): void;
+}
+
 /** Tries own foods, then cached foods, then the online database. It stores nothing. */
 export async function resolveBarcode(
   { database, foodLookup }: FoodSources,
   barcode: string,
-  options: LookupOptions,
+  { onRequestStart, ...options }: ResolveOptions,
 ): Promise<BarcodeResolution> {
   const storedFood = await findFoodByBarcode(database, barcode);
   if (storedFood) return { status: 'found', food: storedFood };
   if (!foodLookup) return { status: 'disabled' };
+  // A lookup that was cancelled during the database read sends no request.
+  if (options.signal?.aborted) return { status: 'unavailable' };
+  onRequestStart();
   try {
     const food = await foodLookup.findByBarcode(barcode, options);
     return food ? { status: 'found', food } : { status: 'miss' };
