@@ -1,0 +1,62 @@
+export const proposal = {
+  title: 'Help me choose',
+  invitation: 'Get a suggestion from a few questions',
+  progress: 'Step {{current}} of {{total}}',
+  continue: 'Continue',
+  questions: {
+    sex: 'What is your sex?',
+    age: 'How old are you?',
+    height: 'How tall are you?',
+    weight: 'What do you weigh?',
+    activity: 'How active are you?',
+    goal: 'What is your goal?',
+    pace: 'At what pace?',
+  },
+  hints: {
+    sex: 'The formula for energy needs differs by sex. Your answer is not stored.',
+    age: 'Suggestions are for adults. Your age is not stored.',
+    height: 'Saved in Settings if you use the suggestion.',
+    weight: 'Roughly is fine. This adds nothing to your weight log.',
+    activity: 'Think of a usual week. Your answer is not stored.',
+    goal: 'You can change it at any time.',
+    pace: 'A slower pace is easier to keep up.',
+  },
+  sexes: { female: 'Female', male: 'Male', unspecified: 'Other or not saying' },
+  unspecifiedSexHint: 'Uses the average of both formulas',
+  age: 'Age',
+  years: 'years',
+  weight: 'Weight',
+  activities: {
+    sedentary: { label: 'Mostly sitting', description: 'Desk work, little exercise' },
+    light: { label: 'Lightly active', description: 'Exercise on 1–3 days a week' },
+    moderate: { label: 'Moderately active', description: 'Exercise on 3–5 days a week' },
+    high: { label: 'Very active', description: 'Hard exercise on most days' },
+    extreme: { label: 'Extremely active', description: 'Physical job plus daily training' },
+  },
+  goals: { lose: 'Lose weight', maintain: 'Keep my weight', gain: 'Gain weight' },
+  paces: { slow: 'Gentle', medium: 'Steady', fast: 'Fast' },
+  result: {
+    title: 'Your suggested targets',
+    perDay: 'kcal a day',
+    averagePerDay: 'kcal a day on average',
+    measured: 'Measured from your journal, {{range}}',
+    formula: 'Mifflin–St Jeor formula and your activity',
+    keepPattern: 'Keep my weekday pattern',
+    disclaimer:
+      'This is an estimate, not medical advice. If you are pregnant or breastfeeding, or have a medical condition or an eating disorder, ask a doctor first.',
+    confirm: 'Use these targets',
+  },
+  limits: {
+    minKcal: 'Adjusted: Tarebook suggests no less than {{minKcal}} a day.',
+    maxKcal: 'Adjusted: a target can be at most {{maxKcal}}.',
+    lossRate: 'Adjusted: Tarebook suggests losing at most 1% of your weight a week.',
+    bodyMassIndex: 'Adjusted: Tarebook suggests no loss toward a BMI under {{minBodyMassIndex}}.',
+    goalWeight:
+      'Adjusted: your goal weight is under a BMI of {{minBodyMassIndex}}, so Tarebook suggests no loss toward it. You can change it on the Weight tab.',
+  },
+  underage: {
+    title: 'No suggestion under 18',
+    message:
+      'A growing body has needs that these formulas don’t cover. A doctor or dietitian can help you find the right amount.',
+  },
+};
