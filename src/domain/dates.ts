@@ -1,3 +1,4 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { DateRange, LocalDate } from './types';
 
@@ -59,14 +60,35 @@ export function getWeekRange(date: LocalDate): DateRange {
   return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
 }
 
+export function getMonthRange(date: LocalDate): DateRange {
+  const yearAndMonth = date.slice(0, 7);
+  return {
+    startDate: `${yearAndMonth}-01`,
+    endDate: `${yearAndMonth}-${getDaysInMonth(toLocalNoon(date))}`,
+  };
+}
+
+export function isSameMonth(date: LocalDate, otherDate: LocalDate): boolean {
+  return date.slice(0, 7) === otherDate.slice(0, 7);
+}
+
+/** Returns every supported date up to `endDate`. */
+export function getRangeUntil(endDate: LocalDate): DateRange {
+  return { startDate: SUPPORTED_DATE_RANGE.startDate, endDate };
+}
+
 /** Returns the `dayCount` days that end on `endDate`. */
 export function getTrailingRange(endDate: LocalDate, dayCount: number): DateRange {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
 
-export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+export function countDaysInRange({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function listDates(range: DateRange): LocalDate[] {
+  const dayCount = countDaysInRange(range);
+  return Array.from({ length: dayCount }, (_, index) => addDays(range.startDate, index));
 }
 
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {

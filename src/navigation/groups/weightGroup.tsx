@@ -1,7 +1,17 @@
-import type { LocalDate } from '../../domain/types';
+import type { LocalDate, WeightEntry } from '../../domain/types';
+import { GoalWeightScreen } from '../../screens/weight/GoalWeightScreen';
+import { WeightEditScreen } from '../../screens/weight/WeightEditScreen';
+import { AppStack, SHEET_OPTIONS } from '../AppStack';
 
 export type WeightRoutes = {
-  WeightEdit: { date: LocalDate };
+  /** Edits `editedWeight`, which is the weight of `date`. Without it, adds a weight. */
+  WeightEdit: { date: LocalDate; editedWeight?: WeightEntry };
+  GoalWeight: undefined;
 };
 
-export const weightGroup = null;
+export const weightGroup = (
+  <AppStack.Group screenOptions={SHEET_OPTIONS}>
+    <AppStack.Screen name="WeightEdit" component={WeightEditScreen} />
+    <AppStack.Screen name="GoalWeight" component={GoalWeightScreen} />
+  </AppStack.Group>
+);

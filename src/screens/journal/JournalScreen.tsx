@@ -8,6 +8,7 @@ import { MealCard } from '../../components/journal/MealCard';
 import { WeekStrip } from '../../components/journal/WeekStrip';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { TabScreen } from '../../components/ui/TabScreen';
+import { JournalWeightRow } from '../../components/weight/JournalWeightRow';
 import { useJournalDate } from '../../context/JournalDateContext';
 import { getTargetKcal, getTargetsForDate } from '../../domain/targets';
 import { useTabBarClearance } from '../../hooks/useBottomInset';
@@ -38,6 +39,7 @@ export function JournalScreen(): ReactNode {
           {day.meals.map((meal) => (
             <MealCard key={meal.slot.meal} meal={meal} />
           ))}
+          <JournalWeightRow date={day.date} />
         </DaySwipe>
       </ScreenBody>
     </TabScreen>

@@ -3,6 +3,9 @@ import type { LocalDate } from '../../domain/types';
 const DATE_STYLES = {
   weekdayShort: { weekday: 'short' },
   weekday: { weekday: 'long' },
+  month: { month: 'long' },
+  monthYear: { month: 'long', year: 'numeric' },
+  monthShortYear: { month: 'short', year: 'numeric' },
   monthDay: { month: 'short', day: 'numeric' },
   monthDayYear: { month: 'short', day: 'numeric', year: 'numeric' },
   weekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
