@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { FieldScrollView } from './FieldScrollView';
 
 interface ScreenBodyProps extends PropsWithChildren {
   /** Stays visible below the scrolling content and above the keyboard. */
@@ -14,19 +15,16 @@ export function ScreenBody(props: ScreenBodyProps): ReactNode {
   const { footer, paddingBottom = SPACING.lg, children } = props;
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
+      <FieldScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         {children}
-      </ScrollView>
+      </FieldScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN },
+  content: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,

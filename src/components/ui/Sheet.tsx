@@ -1,6 +1,6 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/layout';
@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Caption } from './Caption';
+import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
 
 const SLIDE_DISTANCE = 240;
@@ -44,7 +45,7 @@ export function Sheet(props: SheetProps): ReactNode {
     ),
   );
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!hasAutoFocus) Keyboard.dismiss();
   }, [hasAutoFocus]);
 
@@ -74,24 +75,18 @@ export function Sheet(props: SheetProps): ReactNode {
           <View>
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
             <View style={styles.header}>
-              <View style={styles.titles}>
-                <AppText variant="value" role="heading" numberOfLines={3}>
-                  {title}
-                </AppText>
-                {subtitle !== undefined && <Caption>{subtitle}</Caption>}
-              </View>
+              <AppText variant="value" role="heading" numberOfLines={3} style={styles.title}>
+                {title}
+              </AppText>
               {actions}
               <IconButton icon="close" label={t('common.close')} onPress={goBack} />
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
+        <FieldScrollView contentContainerStyle={styles.content}>
+          {subtitle !== undefined && <Caption style={styles.subtitle}>{subtitle}</Caption>}
           {children}
-        </ScrollView>
+        </FieldScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </View>
@@ -105,7 +100,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 36,
     height: 5,
-    marginVertical: SPACING.sm,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
     borderRadius: RADII.pill,
   },
   header: {
@@ -114,7 +110,8 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     alignItems: 'flex-start',
   },
-  titles: { flex: 1, alignSelf: 'center', paddingRight: SPACING.xs },
+  title: { flex: 1, alignSelf: 'center', paddingRight: SPACING.xs },
+  subtitle: { marginTop: -SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
 });

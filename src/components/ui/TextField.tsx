@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADII, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Caption } from './Caption';
 import { FieldError } from './FieldError';
+import { useFieldRevealer } from './FieldScrollView';
 import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends Omit<AppTextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -33,6 +34,8 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const revealField = useFieldRevealer();
   const validBorderColor = isFocused ? colors.text : colors.border;
   const boxStyle = {
     borderRadius: RADII[shape],
@@ -41,8 +44,17 @@ export function TextField({
     paddingRight: accessory ? 0 : SPACING.md,
   };
 
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    revealField?.(hasFocus ? fieldRef.current : null);
+  }
+
   return (
-    <View style={[styles.field, style]}>
+    <View
+      ref={fieldRef}
+      onLayout={() => isFocused && revealField?.(fieldRef.current)}
+      style={[styles.field, style]}
+    >
       {!isLabelHidden && (
         <Caption weight="medium" aria-hidden>
           {label}
@@ -54,8 +66,8 @@ export function TextField({
           aria-label={label}
           accessibilityHint={errorMessage ?? suffix}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
         />
         {suffix !== undefined && <Caption weight="medium">{suffix}</Caption>}
         {accessory}
