@@ -53,12 +53,15 @@ function calculateDensity(food: UsdaFood, volumeMeasure: string): number {
 function convertNutrients(food: UsdaFood): Nutrients {
   const fiber = food.nutrients.get('Fiber') ?? null;
   const sodiumMg = food.nutrients.get('Sodium') ?? null;
+  const protein = getRequiredValue(food, 'nutrients', 'Protein');
+  const carbs = Math.max(getRequiredValue(food, 'nutrients', 'Carbs') - (fiber ?? 0), 0);
   return {
     // USDA gives 902 kcal for animal fats.
     kcal: Math.min(getRequiredValue(food, 'nutrients', 'Energy'), NUMBER_RANGES.kcal100.max),
-    protein: getRequiredValue(food, 'nutrients', 'Protein'),
-    carbs: Math.max(getRequiredValue(food, 'nutrients', 'Carbs') - (fiber ?? 0), 0),
-    fat: getRequiredValue(food, 'nutrients', 'Fat'),
+    protein,
+    carbs,
+    // USDA's macros of flaxseed oil add up to more than 100 g.
+    fat: Math.min(getRequiredValue(food, 'nutrients', 'Fat'), 100 - protein - carbs),
     sugar: food.nutrients.get('Sugars') ?? null,
     fiber,
     salt: sodiumMg === null ? null : (sodiumMg / MILLIGRAMS_PER_GRAM) * SALT_GRAMS_PER_SODIUM_GRAM,

@@ -99,3 +99,18 @@ export function upsertFood(database: Database, food: FoodWithServings): Promise<
     await replaceServings(transaction, food.id, food.servings);
   });
 }
+
+export async function isFoodLogged(database: Database, foodId: string): Promise<boolean> {
+  const entry = await database
+    .selectFrom('entries')
+    .select('foodId')
+    .where('foodId', '=', foodId)
+    .limit(1)
+    .executeTakeFirst();
+  return entry !== undefined;
+}
+
+/** Also deletes the food's servings. It fails if an entry refers to the food. */
+export async function deleteFood(database: Database, foodId: string): Promise<void> {
+  await database.deleteFrom('foods').where('id', '=', foodId).execute();
+}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../context/PreferencesContext';
+import { usePreferences } from '../context/PreferencesContext';
 import { getEntryPortion } from '../domain/portions';
 import type { EntrySnapshot } from '../domain/types';
+import { localizeEntry } from '../services/catalog/catalog';
 
 interface EntryLabels {
   getEntryName(entry: EntrySnapshot): string;
@@ -11,12 +12,14 @@ interface EntryLabels {
 
 export function useEntryLabels(): EntryLabels {
   const { t } = useTranslation();
-  const { formatPortion } = useFormatter();
+  const { language, formatter } = usePreferences();
   return {
-    getEntryName: (entry) => entry.label ?? t('entry.quickEntry'),
+    getEntryName: (entry) => localizeEntry(entry, language).label ?? t('entry.quickEntry'),
     getEntryAmountLabel(entry) {
-      const portion = getEntryPortion(entry);
-      return portion && entry.baseUnit ? formatPortion(portion, entry.baseUnit) : undefined;
+      const portion = getEntryPortion(localizeEntry(entry, language));
+      return portion && entry.baseUnit
+        ? formatter.formatPortion(portion, entry.baseUnit)
+        : undefined;
     },
   };
 }

@@ -1,18 +1,22 @@
+import { usePreferences } from '../context/PreferencesContext';
 import { findLatestEntryOfFood } from '../database/entryRepository';
 import { findFoodById, listFoodsByText } from '../database/foodRepository';
 import { getSuggestedPortion } from '../domain/portions';
 import type { FoodWithServings, Portion } from '../domain/types';
+import { localizeFood } from '../services/catalog/catalog';
 import { DuplicateBarcodeError, saveFood } from '../services/journal/foodWrites';
 import { useStoreMutation, type StoreMutation } from './useStoreMutation';
 import { usePagedStoreQuery, useStoreQuery, type PagedList } from './useStoreQuery';
 
-/** Null if `foodId` is null or not stored. */
+/** Null if `foodId` is null or not stored. A built-in food is in the app language. */
 export function useStoredFood(foodId: string | null): FoodWithServings | null | undefined {
-  return useStoreQuery({
+  const { language } = usePreferences();
+  const food = useStoreQuery({
     queryKey: ['food', foodId],
     tables: ['foods'],
     readData: async (database) => (foodId === null ? null : findFoodById(database, foodId)),
   });
+  return food && localizeFood(food, language);
 }
 
 export function useFoodList(query: string): PagedList<FoodWithServings> {

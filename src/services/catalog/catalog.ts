@@ -9,7 +9,7 @@ import {
   type CatalogRecord,
   type Popularity,
 } from './catalogRecords';
-import { findServingUnit, SERVING_LABELS } from './servingUnits';
+import { SERVING_LABELS } from './servingUnits';
 
 /** A built-in food in one language. */
 export interface CatalogItem {
@@ -21,6 +21,11 @@ export interface CatalogItem {
 }
 
 const itemsByLanguage: Partial<Record<Language, readonly CatalogItem[]>> = {};
+
+/** Does not load the catalog for the id of an own or online food. */
+function findRecord(foodId: string): CatalogRecord | undefined {
+  return foodId.startsWith(BUILT_IN_ID_PREFIX) ? loadCatalogRecords()[foodId] : undefined;
+}
 
 function decodeRecord(foodId: string, record: CatalogRecord, language: Language): CatalogItem {
   const [names, category, popularity, baseUnit, nutrientValues, servings] = record;
@@ -41,9 +46,8 @@ function decodeRecord(foodId: string, record: CatalogRecord, language: Language)
   return { food, synonyms, category, popularity };
 }
 
-function localizeServingLabel(servingLabel: string, language: Language): string {
-  const unit = findServingUnit(servingLabel);
-  return unit ? SERVING_LABELS[unit][language] : servingLabel;
+function findServingLabel({ food }: CatalogItem, servingId: string | null): string | undefined {
+  return food.servings.find(({ id }) => id === servingId)?.label;
 }
 
 /** Decodes every food on the first call for `language`, and returns the same array afterwards. */
@@ -56,9 +60,15 @@ export function listCatalogItems(language: Language): readonly CatalogItem[] {
 
 /** Decodes one food. Null if `foodId` is not that of a built-in food. */
 export function findCatalogItem(foodId: string | null, language: Language): CatalogItem | null {
-  if (!foodId?.startsWith(BUILT_IN_ID_PREFIX)) return null;
-  const record = loadCatalogRecords()[foodId];
+  if (foodId === null) return null;
+  const record = findRecord(foodId);
   return record ? decodeRecord(foodId, record, language) : null;
+}
+
+/** Null if `foodId` is not that of a built-in food. */
+export function findFoodCategory(foodId: string): FoodCategory | null {
+  const [, category] = findRecord(foodId) ?? [];
+  return category ?? null;
 }
 
 /** Translates a built-in food's name and serving labels. Other foods are returned as they are. */
@@ -67,7 +77,7 @@ export function localizeFood(food: FoodWithServings, language: Language): FoodWi
   if (!item) return food;
   const servings = food.servings.map((serving) => ({
     ...serving,
-    label: localizeServingLabel(serving.label, language),
+    label: findServingLabel(item, serving.id) ?? serving.label,
   }));
   return { ...food, name: item.food.name, servings };
 }
@@ -79,6 +89,6 @@ export function localizeEntry<Entry extends EntrySnapshot>(
 ): Entry {
   const item = findCatalogItem(entry.foodId, language);
   if (!item) return entry;
-  const servingLabel = entry.servingLabel && localizeServingLabel(entry.servingLabel, language);
+  const servingLabel = findServingLabel(item, entry.servingId) ?? entry.servingLabel;
   return { ...entry, label: item.food.name, servingLabel };
 }

@@ -2,6 +2,8 @@ import type { Language } from '../../domain/types';
 
 /** The household units of built-in servings, with their label in each language. */
 export const SERVING_LABELS = {
+  // Its labels are also those of `slice` and `piece`, which `findServingUnit` returns for them.
+  pieSlice: { en: 'slice', de: 'Stück' },
   piece: { en: 'piece', de: 'Stück' },
   small: { en: 'small', de: 'kleines Stück' },
   medium: { en: 'medium', de: 'mittleres Stück' },
