@@ -18,6 +18,7 @@ export const NUMBER_RANGES = {
   macroGrams: { min: 0, max: 2_500 },
   weightKg: { min: 20, max: 400 },
   heightCm: { min: 50, max: 275 },
+  ageYears: { min: 1, max: 120 },
   recipePortionCount: { min: 0, max: 1_000, isMinExclusive: true },
   recipeWeightGrams: { min: 0, max: 100_000, isMinExclusive: true },
 } as const satisfies Record<string, NumberRange>;

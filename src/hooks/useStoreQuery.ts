@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useStore } from '../context/StoreContext';
+import { TabVisibilityContext } from '../context/TabVisibilityContext';
 import type { Database, Page, TableName } from '../database/tables';
 
 declare module '@tanstack/react-query' {
@@ -36,6 +37,7 @@ export interface PagedList<Item> {
 /**
  * Reads from the database; the result is undefined until the first read ends. A failure is
  * thrown to the screen's error boundary, so that a screen never shows outdated numbers.
+ * A hidden tab reads again when it is next shown, so it does not slow down writes.
  */
 export function useStoreQuery<Data>(options: StoreQueryOptions<Data>): Data | undefined {
   const { database } = useStore();
@@ -44,6 +46,7 @@ export function useStoreQuery<Data>(options: StoreQueryOptions<Data>): Data | un
     queryFn: () => options.readData(database),
     meta: { tables: options.tables },
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+    subscribed: useContext(TabVisibilityContext),
     throwOnError: true,
   }).data;
 }
@@ -59,6 +62,7 @@ export function usePagedStoreQuery<Item>(options: PagedQueryOptions<Item>): Page
       lastPage.length < PAGE_SIZE ? null : lastOffset + PAGE_SIZE,
     meta: { tables: options.tables },
     placeholderData: keepPreviousData,
+    subscribed: useContext(TabVisibilityContext),
     throwOnError: true,
   });
   return {

@@ -1,5 +1,11 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../constants/typography';
 import { useAppTheme } from '../../context/AppThemeContext';
@@ -14,6 +20,15 @@ export interface AppTextInputProps extends TextInputProps {
 export function AppTextInput({ variant = 'body', ...inputProps }: AppTextInputProps): ReactNode {
   const { colors, colorScheme } = useAppTheme();
   const { fontSize, maxScale } = TEXT_VARIANTS[variant];
+
+  function handleFocus(event: FocusEvent): void {
+    // iOS applies `selectTextOnFocus` only to a focus() call, not to a tap or to `autoFocus`.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      (event.currentTarget as TextInput).setSelection(0, inputProps.value?.length ?? 0);
+    }
+    inputProps.onFocus?.(event);
+  }
+
   return (
     <TextInput
       keyboardAppearance={colorScheme}
@@ -22,6 +37,7 @@ export function AppTextInput({ variant = 'body', ...inputProps }: AppTextInputPr
       maxFontSizeMultiplier={maxScale}
       autoComplete="off"
       {...inputProps}
+      onFocus={handleFocus}
       style={[styles.input, styles[variant], { fontSize, color: colors.text }]}
     />
   );

@@ -14,10 +14,11 @@ interface ScreenProps extends PropsWithChildren {
   title: ReactNode;
   /** A control at the end of the header. */
   action?: ReactNode;
+  isBackDisabled?: boolean;
 }
 
 /** A pushed screen: a header with a back button, above content that avoids the keyboard. */
-export function Screen({ title, action, children }: ScreenProps): ReactNode {
+export function Screen({ title, action, isBackDisabled, children }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { goBack } = useAppNavigation();
@@ -27,7 +28,12 @@ export function Screen({ title, action, children }: ScreenProps): ReactNode {
     <View style={[styles.screen, insetStyle, { backgroundColor: colors.background }]}>
       <View style={styles.header}>
         <View style={styles.headerSide}>
-          <HeaderButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
+          <HeaderButton
+            icon="chevron-back"
+            label={t('common.back')}
+            disabled={isBackDisabled}
+            onPress={goBack}
+          />
         </View>
         <View style={styles.title}>
           {typeof title === 'string' ? (

@@ -1,4 +1,4 @@
-import type { FoodWithServings, JournalEntry, MealSlot } from '../../domain/types';
+import type { FoodWithServings, JournalEntry, MealSlot, Portion } from '../../domain/types';
 import { AddEntryScreen } from '../../screens/journal/AddEntryScreen';
 import { AmountScreen } from '../../screens/journal/AmountScreen';
 import { EntryEditScreen } from '../../screens/journal/EntryEditScreen';
@@ -6,7 +6,7 @@ import { AppStack, SHEET_OPTIONS } from '../AppStack';
 
 export type JournalRoutes = {
   AddEntry: { slot: MealSlot; initialTab?: 'search' | 'quick' };
-  Amount: { food: FoodWithServings; slot: MealSlot };
+  Amount: { food: FoodWithServings; portion?: Portion; slot: MealSlot };
   EntryEdit: { entry: JournalEntry };
 };
 

@@ -1,4 +1,4 @@
-import type { FoodWithServings, Ingredient, JournalEntry } from '../../domain/types';
+import type { FoodWithServings, Ingredient, JournalEntry, Portion } from '../../domain/types';
 import type { FoodFormSource } from '../../hooks/useFoodForm';
 import { IngredientAmountScreen } from '../../screens/foods/IngredientAmountScreen';
 import { IngredientSearchScreen } from '../../screens/foods/IngredientSearchScreen';
@@ -13,7 +13,7 @@ export type RecipeRoutes = {
     addedIngredient?: Ingredient;
   };
   IngredientSearch: undefined;
-  IngredientAmount: { food: FoodWithServings };
+  IngredientAmount: { food: FoodWithServings; portion?: Portion };
 };
 
 export const recipeGroup = (

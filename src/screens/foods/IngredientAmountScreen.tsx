@@ -14,7 +14,8 @@ export function IngredientAmountScreen(props: AppScreenProps<'IngredientAmount'>
   const { t } = useTranslation();
   const { getFoodDescription } = useFoodLabels();
   const ensureFoodStored = useEnsureFoodStored();
-  const initialPortion = useSuggestedPortion(food);
+  const suggestedPortion = useSuggestedPortion(food);
+  const initialPortion = props.route.params.portion ?? suggestedPortion;
   if (!initialPortion) return null;
 
   async function addToRecipe(portion: Portion): Promise<void> {

@@ -19,7 +19,8 @@ export function AmountScreen({ route }: AppScreenProps<'Amount'>): ReactNode {
   const { getFoodDescription } = useFoodLabels();
   const { logFoods, addEntries } = useEntryMutations();
   const [logsIngredients, setLogsIngredients] = useState(false);
-  const initialPortion = useSuggestedPortion(food);
+  const suggestedPortion = useSuggestedPortion(food);
+  const initialPortion = route.params.portion ?? suggestedPortion;
   const ingredients = useLoggableIngredients(food.recipe?.ingredients ?? []);
   if (!initialPortion || !ingredients) return null;
 
