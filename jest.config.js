@@ -19,6 +19,8 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', `${DEVICE_ADAPTER_DIRECTORY}**/*.test.ts`],
+    // The presets name snapshots per platform, and would report the Node project's as obsolete.
+    modulePathIgnorePatterns: ['__snapshots__'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts', '<rootDir>/test/setup/platform.ts'],
   };

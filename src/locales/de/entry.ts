@@ -10,7 +10,7 @@ export const entry: typeof en.entry = {
     metric: { g: 'Gramm', ml: 'Milliliter' },
     imperial: { g: 'Unzen', ml: 'Flüssigunzen' },
   },
-  sources: { own: 'Selbst angelegt', online: 'Open Food Facts', builtin: 'Allgemein' },
+  sources: { own: 'Selbst angelegt', online: 'Open Food Facts', builtin: 'Basis-Lebensmittel' },
   kcalPerAmount: '{{kcal}} pro {{amount}}',
   incomplete: 'Unvollständig',
   editTitle: 'Eintrag bearbeiten',
