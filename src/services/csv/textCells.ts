@@ -1,0 +1,34 @@
+import { MAX_TEXT_LENGTHS } from '../../domain/limits';
+import { normalizeSearchText } from '../../domain/searchText';
+
+const KEYWORD_SEPARATOR_PATTERN = /[\s\0"#()*,./:;[\]_-]+/g;
+const BLANK_PATTERN = /[\s\0-\x1f\x7f]+/g;
+const SPLIT_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+
+// Leading apostrophes are part of the pattern, so that escaping is reversible for `'=1` too.
+const FORMULA_PATTERN = /^'*[=+\-@＝＋－＠]/;
+
+/** Removes case, diacritics and punctuation: `Gewicht [KG]` becomes `gewicht kg`. */
+export function normalizeKeyword(text: string): string {
+  return normalizeSearchText(text.normalize('NFKC')).replace(KEYWORD_SEPARATOR_PATTERN, ' ').trim();
+}
+
+/** Returns `text` as a single line that fits an entry's label. */
+export function normalizeLabel(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(BLANK_PATTERN, ' ')
+    .trimStart()
+    .slice(0, MAX_TEXT_LENGTHS.name)
+    .replace(SPLIT_SURROGATE_PATTERN, '')
+    .trimEnd();
+}
+
+/** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
+export function escapeFormula(text: string): string {
+  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+}
+
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}
