@@ -21,10 +21,7 @@ function getConventionalOrder({ cells, table }: Row): DateOrder | undefined {
  * one order, else from convention. `options.dateOrder` is required if neither decides, or if the
  * dates contradict each other.
  */
-export function createDateReader(
-  { rows, fileName }: CsvFile,
-  options: HistoryOptions,
-): DateReader {
+export function createDateReader({ rows, fileName }: CsvFile, options: HistoryOptions): DateReader {
   const getReadings = memoizeByKey(parseDateCell);
   const provenOrders = new Set<DateOrder>();
   rows.forEach((row) => {

@@ -64,7 +64,9 @@ type NutrientReader = (row: Row) => Nutrients | SkipReason;
 function findDecimalMark(rows: readonly Row[]): DecimalMark | null {
   const texts = rows.flatMap((row) => NUTRIENT_SOURCES.map(({ field }) => row.cells[field] ?? ''));
   const cells = [...new Set(texts)].map(parseNumberCell).filter((cell) => typeof cell !== 'string');
-  const [mark = null, contradictingMark] = new Set(cells.flatMap((cell) => findProvenDecimalMark(cell) ?? []));
+  const [mark = null, contradictingMark] = new Set(
+    cells.flatMap((cell) => findProvenDecimalMark(cell) ?? []),
+  );
   return contradictingMark ? null : mark;
 }
 

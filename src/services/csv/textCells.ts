@@ -13,15 +13,14 @@ export function normalizeKeyword(text: string): string {
   return normalizeSearchText(text.normalize('NFKC')).replace(KEYWORD_SEPARATOR_PATTERN, ' ').trim();
 }
 
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(SPLIT_SURROGATE_PATTERN, '');
+}
+
 /** Returns `text` as a single line that fits an entry's label. */
 export function normalizeLabel(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(BLANK_PATTERN, ' ')
-    .trimStart()
-    .slice(0, MAX_TEXT_LENGTHS.name)
-    .replace(SPLIT_SURROGATE_PATTERN, '')
-    .trimEnd();
+  const line = text.normalize('NFC').replace(BLANK_PATTERN, ' ').trimStart();
+  return truncateText(line, MAX_TEXT_LENGTHS.name).trimEnd();
 }
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
