@@ -19,6 +19,9 @@ import { removeOutliers, sortByDistance, type WeighIn } from './weighIns';
 /** The energy that a kilogram of body weight stores. */
 export const KCAL_PER_KG = 7_700;
 
+/** Estimates are shown in steps of this size, because their last digit has no meaning. */
+export const KCAL_STEP = 10;
+
 /** A result outside this range means that the intakes or the weights are wrong. */
 const PLAUSIBLE_KCAL_RANGE = { min: 800, max: 8_000 };
 
@@ -41,6 +44,10 @@ export interface ExpenditureEstimate {
   dayCount: number;
   loggedDayCount: number;
   weighInCount: number;
+}
+
+export function roundEstimatedKcal(kcal: number): number {
+  return roundHalfUp(kcal / KCAL_STEP) * KCAL_STEP;
 }
 
 function listPlanDeviations(loggedDays: readonly LoggedDay[]): number[] {

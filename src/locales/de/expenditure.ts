@@ -5,7 +5,6 @@ export const expenditure: typeof en.expenditure = {
   estimateLabel: 'Du verbrauchst ca.',
   kcalPerDay: 'kcal/Tag',
   range: 'vermutlich {{lower}}–{{upper}}',
-  openExplanation: 'Erklärt die Berechnung',
   missing: {
     dayCount_one: 'weiterer Tag',
     dayCount_other: 'weitere Tage',

@@ -3,7 +3,6 @@ export const expenditure = {
   estimateLabel: 'You burn about',
   kcalPerDay: 'kcal/day',
   range: 'likely {{lower}}–{{upper}}',
-  openExplanation: 'Explains how this is worked out',
   missing: {
     dayCount_one: 'more day',
     dayCount_other: 'more days',
