@@ -12,6 +12,7 @@ import { createI18n } from '../locales/i18n';
 import { createFormatter, type Formatter } from '../services/formatting/formatter';
 import { ColorSchemeContext } from './AppThemeContext';
 import { ReducedMotionProvider } from './ReducedMotionContext';
+import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
 /** The stored settings, and what they mean on this device now. */
@@ -37,6 +38,7 @@ function selectSupportedLanguage(deviceLocales: readonly Locale[]): Language {
 }
 
 export function PreferencesProvider({ settings, children }: PreferencesProviderProps): ReactNode {
+  const { setNativeTheme } = useServices();
   const deviceLocales = useLocales();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = settings.theme === 'system' ? deviceScheme : settings.theme;
@@ -51,6 +53,7 @@ export function PreferencesProvider({ settings, children }: PreferencesProviderP
     return { settings, language, localeTag, formatter };
   }, [settings, language, localeTag]);
 
+  useEffect(() => setNativeTheme(settings.theme), [setNativeTheme, settings.theme]);
   useEffect(() => void setBackgroundColorAsync(PALETTES[colorScheme].background), [colorScheme]);
   // The splash screen stays until the theme is known, so the first frame has the right colors.
   useEffect(() => hideSplashScreen(), []);

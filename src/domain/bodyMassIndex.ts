@@ -19,6 +19,11 @@ export function calculateBodyMassIndex(weightKg: number, heightCm: number): numb
   return weightKg / (heightCm / CENTIMETERS_PER_METER) ** 2;
 }
 
+/** In kg. */
+export function calculateWeightAtBodyMassIndex(bodyMassIndex: number, heightCm: number): number {
+  return bodyMassIndex * (heightCm / CENTIMETERS_PER_METER) ** 2;
+}
+
 /** Classifies the value at one decimal, as it is displayed: 24.96 reads 25.0 and is overweight. */
 export function getBodyMassCategory(bodyMassIndex: number): BodyMassCategory {
   const displayedValue = roundHalfUp(bodyMassIndex, 1);

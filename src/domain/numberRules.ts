@@ -21,6 +21,8 @@ export const NUMBER_RULES = {
   quickEntryKcal: { range: NUMBER_RANGES.quickEntryKcal, fractionDigits: 0, allowsGrouping: true },
   targetKcal: { range: NUMBER_RANGES.targetKcal, fractionDigits: 0, allowsGrouping: true },
   macroGrams: { range: NUMBER_RANGES.macroGrams, fractionDigits: 1, allowsGrouping: true },
+  heightCm: { range: NUMBER_RANGES.heightCm, fractionDigits: 1 },
+  ageYears: { range: NUMBER_RANGES.ageYears, fractionDigits: 0 },
 } as const satisfies Record<string, NumberRule>;
 
 export function getNutrientPer100Rule(baseUnit: BaseUnit): NumberRule {

@@ -15,8 +15,10 @@ import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FormNumberField } from '../ui/FormFields';
+import { RowGroup } from '../ui/RowGroup';
 import { ScreenBody } from '../ui/ScreenBody';
 import { SwitchRow } from '../ui/SwitchRow';
+import { ProposalRow } from './ProposalRow';
 
 interface TargetsEditorProps extends PropsWithChildren {
   initialTargets: Targets;
@@ -46,6 +48,9 @@ export function TargetsEditor({ initialTargets, children }: TargetsEditorProps):
     <ScreenBody
       footer={<Button label={t('targets.save')} onPress={() => submitForm(storeTargets)} />}
     >
+      <RowGroup>
+        <ProposalRow />
+      </RowGroup>
       <FormProvider {...form}>
         <Card title={t('targets.calories')}>
           <SwitchRow

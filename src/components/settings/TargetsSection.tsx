@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionLabel } from '../ui/SectionLabel';
+import { ProposalRow } from './ProposalRow';
 
 export function TargetsSection(): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function TargetsSection(): ReactNode {
           trailingIcon="chevron-forward"
           onPress={() => navigation.navigate('Targets')}
         />
+        <ProposalRow />
       </RowGroup>
     </>
   );

@@ -14,7 +14,11 @@ export function TargetsScreen(): ReactNode {
   return (
     <Screen title={t('targets.title')}>
       {targetSets && (
-        <TargetsEditor initialTargets={getTargetsForDate(targetSets, today)}>
+        // Confirming a proposal changes the key, which restarts the form from the new targets.
+        <TargetsEditor
+          key={targetSets.at(-1)?.updatedAt}
+          initialTargets={getTargetsForDate(targetSets, today)}
+        >
           <TargetHistory targetSets={targetSets} />
         </TargetsEditor>
       )}
