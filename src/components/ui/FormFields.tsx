@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import type { NumberInput } from '../../domain/numberRules';
 import { TextField, type TextFieldProps } from './TextField';
@@ -18,6 +19,7 @@ interface BoundField<Value> {
 }
 
 function useBoundField<Value>({ name, nextName, ...props }: FormFieldProps): BoundField<Value> {
+  const { t } = useTranslation();
   const { setFocus } = useFormContext();
   const { field, fieldState } = useController({ name });
   return {
@@ -26,8 +28,9 @@ function useBoundField<Value>({ name, nextName, ...props }: FormFieldProps): Bou
     textFieldProps: {
       ref: field.ref,
       errorMessage: fieldState.error?.message,
-      // The iOS decimal pad has no return key; React Native adds a toolbar button for this prop.
       enterKeyHint: nextName ? 'next' : 'done',
+      // The iOS number pads have no return key, so React Native adds a toolbar with this button.
+      inputAccessoryViewButtonLabel: t(nextName ? 'common.next' : 'common.done'),
       submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
       onSubmitEditing: nextName ? () => setFocus(nextName) : undefined,
       ...props,

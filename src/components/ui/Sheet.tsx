@@ -64,6 +64,7 @@ export function Sheet(props: SheetProps): ReactNode {
       <Animated.View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={goBack}
         style={[

@@ -10,6 +10,7 @@ export const common: typeof en.common = {
   delete: 'Löschen',
   done: 'Fertig',
   loading: 'Wird geladen',
+  next: 'Weiter',
   retry: 'Wiederholen',
   save: 'Speichern',
   undo: 'Rückgängig',

@@ -8,6 +8,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   loading: 'Loading',
+  next: 'Next',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',

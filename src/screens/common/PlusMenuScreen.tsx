@@ -50,6 +50,7 @@ export function PlusMenuScreen({ navigation, route }: AppScreenProps<'PlusMenu'>
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={t('common.plusMenu.open')}
       onAccessibilityEscape={navigation.goBack}
       style={[styles.container, { paddingBottom }]}
