@@ -63,4 +63,19 @@ export const lookup: typeof en.lookup = {
     showProductPage: 'Bei Open Food Facts ansehen',
     credit: 'Daten von Open Food Facts, lizenziert unter der ODbL',
   },
+  journalSearch: {
+    placeholder: 'Einträge durchsuchen',
+    latest: {
+      title: 'Neueste Einträge',
+      emptyTitle: 'Noch keine Einträge',
+      emptyMessage: 'Alles, was du einträgst, findest du hier wieder.',
+      emptyAction: 'Zurück zum Tagebuch',
+    },
+    matches: {
+      title: 'Passende Einträge',
+      emptyTitle: 'Kein Eintrag gefunden',
+      emptyMessage: 'Versuch es mit einer anderen Schreibweise oder weniger Wörtern.',
+      emptyAction: 'Neueste Einträge anzeigen',
+    },
+  },
 };

@@ -57,4 +57,19 @@ export const lookup = {
     showProductPage: 'View on Open Food Facts',
     credit: 'Data from Open Food Facts, licensed under the ODbL',
   },
+  journalSearch: {
+    placeholder: 'Search entries',
+    latest: {
+      title: 'Latest entries',
+      emptyTitle: 'No entries yet',
+      emptyMessage: 'Everything you log can be found here.',
+      emptyAction: 'Back to the journal',
+    },
+    matches: {
+      title: 'Matching entries',
+      emptyTitle: 'No entry found',
+      emptyMessage: 'Try another spelling or fewer words.',
+      emptyAction: 'Show latest entries',
+    },
+  },
 };

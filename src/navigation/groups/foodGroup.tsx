@@ -2,6 +2,7 @@ import type { FoodFormSource } from '../../hooks/useFoodForm';
 import { BarcodeCaptureScreen } from '../../screens/foods/BarcodeCaptureScreen';
 import { FoodEditScreen } from '../../screens/foods/FoodEditScreen';
 import { ScannerScreen } from '../../screens/foods/ScannerScreen';
+import { JournalSearchScreen } from '../../screens/journal/JournalSearchScreen';
 import { AppStack } from '../AppStack';
 import type { FoodDestination } from '../routes';
 
@@ -18,5 +19,6 @@ export const foodGroup = (
     <AppStack.Screen name="FoodEdit" component={FoodEditScreen} />
     <AppStack.Screen name="Scanner" component={ScannerScreen} />
     <AppStack.Screen name="BarcodeCapture" component={BarcodeCaptureScreen} />
+    <AppStack.Screen name="JournalSearch" component={JournalSearchScreen} />
   </AppStack.Group>
 );
