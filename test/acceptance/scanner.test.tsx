@@ -205,7 +205,7 @@ describe('repeated and late events', () => {
     await scanBarcode(services, BARCODES.granola);
     await scanBarcode(services, BARCODES.granola);
 
-    expect(screen.getByText('Looking up the product…')).toBeVisible();
+    expect(screen.getByText('Searching Open Food Facts…')).toBeVisible();
     expect(services.foodLookup.requests).toHaveLength(1);
   });
 

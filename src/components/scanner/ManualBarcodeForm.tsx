@@ -50,7 +50,11 @@ export function ManualBarcodeForm(props: ManualBarcodeFormProps): ReactNode {
       />
       <Columns>
         {onCancel && <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />}
-        <Button label={t('lookup.scanner.submit')} onPress={submitText} />
+        <Button
+          label={t('lookup.scanner.submit')}
+          variant={text === '' ? 'secondary' : 'primary'}
+          onPress={submitText}
+        />
       </Columns>
     </>
   );

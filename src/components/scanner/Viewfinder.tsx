@@ -34,7 +34,7 @@ export function Viewfinder({ hasControls, onType, onRepeat }: ViewfinderProps): 
   return (
     <View style={styles.viewfinder}>
       {hasControls && <View style={styles.spacer} />}
-      <View aria-hidden style={styles.frame}>
+      <View aria-hidden style={[styles.frame, !hasControls && styles.centeredFrame]}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${FRAME_WIDTH} ${FRAME_HEIGHT}`}>
           <Path {...BRACKETS} stroke={colors.backdrop} strokeOpacity={0.5} strokeWidth={6} />
           <Path {...BRACKETS} stroke={colors.text} strokeWidth={3.5} />
@@ -67,12 +67,14 @@ const styles = StyleSheet.create({
   viewfinder: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
+    overflow: 'hidden',
     gap: SPACING.lg,
     padding: SPACING.lg,
     pointerEvents: 'box-none',
   },
   spacer: { flex: 1, pointerEvents: 'none' },
-  frame: { width: FRAME_WIDTH, height: FRAME_HEIGHT, flexShrink: 1, pointerEvents: 'none' },
+  frame: { width: FRAME_WIDTH, height: FRAME_HEIGHT, pointerEvents: 'none' },
+  // Where the panel leaves too little height, it covers the lower part of the frame.
+  centeredFrame: { marginVertical: 'auto' },
   controls: { flex: 2.5, alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
 });

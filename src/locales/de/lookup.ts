@@ -16,7 +16,7 @@ export const lookup: typeof en.lookup = {
     submit: 'Weiter',
     repeat: 'Dieses Produkt erneut scannen',
     scanAgain: 'Neu scannen',
-    pending: 'Produkt wird gesucht …',
+    pending: 'Suche bei Open Food Facts …',
     notStored:
       '{{barcode}} ist noch nicht gespeichert. Einmal angelegt, klappt der Scan auch offline.',
     lookupOff:

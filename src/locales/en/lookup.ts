@@ -14,7 +14,7 @@ export const lookup = {
     submit: 'Continue',
     repeat: 'Scan this product again',
     scanAgain: 'Scan again',
-    pending: 'Looking up the product…',
+    pending: 'Searching Open Food Facts…',
     notStored: '{{barcode}} isn’t in your foods yet. Add it once and it scans offline too.',
     lookupOff: '{{barcode}} isn’t in your foods yet, and online lookup is off in Settings.',
     incomplete: {

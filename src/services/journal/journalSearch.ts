@@ -21,7 +21,7 @@ export function searchJournal(
   const unlabelledText = buildSearchColumn(unlabelledName);
   const filter = {
     query,
-    foodIds: terms.length === 0 ? [] : listMatchingCatalogFoodIds(query, language),
+    foodIds: listMatchingCatalogFoodIds(query, language),
     includesUnlabelled: terms.every((term) => unlabelledText.includes(term)),
   };
   return listMatchingEntries(database, filter, page);
