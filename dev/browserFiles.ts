@@ -22,4 +22,6 @@ export const browserFiles: FileService = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+  // The browser keeps no copies.
+  deleteCachedFiles: () => undefined,
 };

@@ -1,5 +1,5 @@
 import { groupByKey } from '../domain/collections';
-import { servingSchema } from '../domain/schemas';
+import { servingCountSchema, servingSchema } from '../domain/schemas';
 import type { Serving } from '../domain/types';
 import type { Database, ServingRow } from './tables';
 import { runInTransaction } from './transaction';
@@ -35,6 +35,7 @@ export function replaceServings(
   servings: readonly Serving[],
 ): Promise<void> {
   return runInTransaction(database, async (transaction) => {
+    servingCountSchema.parse(servings.length);
     const rows = servings.map((serving, index) =>
       toServingRow(servingSchema.parse(serving), index),
     );

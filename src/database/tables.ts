@@ -67,6 +67,8 @@ export const JOURNAL_TABLES = [
   'settings',
 ] as const;
 
+export const ALL_TABLES: readonly TableName[] = [...JOURNAL_TABLES, 'backupStatus'];
+
 /** The database or an open transaction. Repositories accept both. */
 export type Database = Kysely<Tables>;
 

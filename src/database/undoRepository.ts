@@ -2,16 +2,16 @@
  * The undo state is a copy of every journal table. Rows are copied inside SQLite, in `rowid`
  * order, which breaks ties between entries. Call these functions inside a transaction.
  */
-import type { RawBuilder } from 'kysely';
 import { sql } from './kysely';
 import { JOURNAL_TABLES, type Database, type TableName } from './tables';
+import { readLastRowId } from './tableScan';
 
-function getUndoTable(tableName: TableName): RawBuilder<unknown> {
-  return sql.table(`${tableName}Undo`);
+function getUndoTableName(tableName: TableName): string {
+  return `${tableName}Undo`;
 }
 
 async function appendToUndoTable(transaction: Database, tableName: TableName): Promise<void> {
-  await sql`INSERT INTO ${getUndoTable(tableName)}
+  await sql`INSERT INTO ${sql.table(getUndoTableName(tableName))}
     SELECT * FROM ${sql.table(tableName)} ORDER BY rowid`.execute(transaction);
 }
 
@@ -23,7 +23,7 @@ export async function clearJournalTables(transaction: Database): Promise<void> {
 
 export async function clearUndoState(transaction: Database): Promise<void> {
   for (const tableName of JOURNAL_TABLES) {
-    await sql`DELETE FROM ${getUndoTable(tableName)}`.execute(transaction);
+    await sql`DELETE FROM ${sql.table(getUndoTableName(tableName))}`.execute(transaction);
   }
 }
 
@@ -37,16 +37,14 @@ export async function swapUndoState(transaction: Database): Promise<void> {
   // The current rows are appended after the saved rows, so one rowid separates the two states.
   const lastSavedRowIds = new Map<TableName, number>();
   for (const tableName of JOURNAL_TABLES) {
-    const { rows } = await sql<{ rowId: number | null }>`
-      SELECT max(rowid) AS rowId FROM ${getUndoTable(tableName)}`.execute(transaction);
-    lastSavedRowIds.set(tableName, rows[0]?.rowId ?? 0);
+    lastSavedRowIds.set(tableName, await readLastRowId(transaction, getUndoTableName(tableName)));
     await appendToUndoTable(transaction, tableName);
   }
 
   await clearJournalTables(transaction);
 
   for (const [tableName, lastSavedRowId] of lastSavedRowIds) {
-    const savedRows = sql`${getUndoTable(tableName)} WHERE rowid <= ${lastSavedRowId}`;
+    const savedRows = sql`${sql.table(getUndoTableName(tableName))} WHERE rowid <= ${lastSavedRowId}`;
     await sql`INSERT INTO ${sql.table(tableName)}
       SELECT * FROM ${savedRows} ORDER BY rowid`.execute(transaction);
     await sql`DELETE FROM ${savedRows}`.execute(transaction);

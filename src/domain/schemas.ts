@@ -5,7 +5,13 @@
 import { z } from 'zod';
 import { normalizeBarcode } from './barcode';
 import { DAYS_PER_WEEK, isDateInRange, SUPPORTED_DATE_RANGE } from './dates';
-import { MAX_INGREDIENT_COUNT, MAX_TEXT_LENGTHS, NUMBER_RANGES, type NumberRange } from './limits';
+import {
+  MAX_INGREDIENT_COUNT,
+  MAX_SERVING_COUNT,
+  MAX_TEXT_LENGTHS,
+  NUMBER_RANGES,
+  type NumberRange,
+} from './limits';
 import { hasValidMacroSum, mapGramNutrients } from './nutrients';
 import {
   BASE_UNITS,
@@ -26,8 +32,13 @@ function createNumberSchema({ min, max, isMinExclusive }: NumberRange): z.ZodNum
   return (isMinExclusive ? z.number().gt(min) : z.number().min(min)).max(max);
 }
 
+/** Rejects U+0000, at which SQLite bindings truncate text. */
 function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().min(1).max(maxLength);
+  return z
+    .string()
+    .min(1)
+    .max(maxLength)
+    .regex(/^[^\0]*$/);
 }
 
 /** Accepts null or an absent key, and yields null for both. */
@@ -55,9 +66,16 @@ export const localDateSchema = z.iso
   .date()
   .refine((date) => isDateInRange(date, SUPPORTED_DATE_RANGE), 'Date is outside 1900 to 2199');
 
+const STORED_TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+
+function isStoredTimestamp(isoText: string): boolean {
+  return isoText.length === STORED_TIMESTAMP_LENGTH && isoText.endsWith('Z');
+}
+
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString());
+  .datetime({ offset: true, abort: true })
+  .overwrite((text) => (isStoredTimestamp(text) ? text : new Date(text).toISOString()))
+  .refine(isStoredTimestamp, 'Year in UTC is outside 0000 to 9999');
 
 const nutrientsPer100Shape = {
   kcal100: allowAbsent(createNumberSchema(NUMBER_RANGES.kcal100)),
@@ -86,11 +104,18 @@ const recipeSchema = z.object({
   cookedWeightGrams: allowAbsent(createNumberSchema(NUMBER_RANGES.recipeWeightGrams)),
 });
 
+const barcodeSchema = z
+  .string()
+  .refine((text) => normalizeBarcode(text) !== null, 'Text is not a barcode')
+  .transform(normalizeBarcode);
+
+export const MACRO_SUM_MESSAGE = 'protein100 + carbs100 + fat100 exceeds 100';
+
 export const foodSchema = z
   .object({
     id: idSchema,
     source: z.enum(FOOD_SOURCES),
-    externalCode: allowAbsent(z.string().transform(normalizeBarcode).pipe(z.string())),
+    externalCode: allowAbsent(barcodeSchema),
     name: nameSchema,
     brand: allowAbsent(createTextSchema(MAX_TEXT_LENGTHS.brand)),
     baseUnit: z.enum(BASE_UNITS),
@@ -101,7 +126,7 @@ export const foodSchema = z
     updatedAt: timestampSchema,
     deleted: z.boolean(),
   })
-  .refine(hasValidMacroSum, 'protein100 + carbs100 + fat100 exceeds 100') satisfies z.ZodType<Food>;
+  .refine(hasValidMacroSum, MACRO_SUM_MESSAGE) satisfies z.ZodType<Food>;
 
 export const servingSchema = z.object({
   id: idSchema,
@@ -110,6 +135,9 @@ export const servingSchema = z.object({
   amount: servingAmountSchema,
   isDefault: z.boolean(),
 }) satisfies z.ZodType<Serving>;
+
+/** The number of servings of one food. */
+export const servingCountSchema = z.number().max(MAX_SERVING_COUNT);
 
 export const entrySchema = z.object({
   id: idSchema,

@@ -15,4 +15,6 @@ export interface FileService {
   pickFile(): Promise<PickedFile | null>;
   /** Hands `file` to the system's share sheet. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the app's copies of all shared and picked files. */
+  deleteCachedFiles(): void;
 }

@@ -6,6 +6,8 @@ export interface TestConnection extends SqlConnection {
   statements: { statement: string; parameters: SqlValue[] }[];
   /** While it returns true, the statement fails without running. */
   shouldFail: (statement: string) => boolean;
+  /** Returns the content of the database file. It reopens the file, which resets pragmas. */
+  readFileBytes(): Uint8Array;
 }
 
 /** Real SQLite in memory. Closing keeps the data, as closing a database file does. */
@@ -26,6 +28,7 @@ export async function createTestConnection(): Promise<TestConnection> {
         prepared.free();
       }
     },
+    readFileBytes: () => database.export(),
     closeConnection: async () => undefined,
   };
   return connection;

@@ -7,6 +7,7 @@ export type ImportErrorCode =
   | 'newerVersion'
   | 'missingValue'
   | 'invalidValue'
+  | 'invalidMacroSum'
   | 'duplicateValue'
   | 'brokenReference'
   | 'tooManyServings'
