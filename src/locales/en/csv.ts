@@ -1,3 +1,52 @@
 export const csv = {
-  title: 'Spreadsheet',
+  questions: {
+    weightUnit: 'Which unit are the weights in?',
+    dateOrder: 'How are the dates written?',
+  },
+  answers: {
+    kg: { title: 'Kilograms', description: 'kg' },
+    lb: { title: 'Pounds', description: 'lb' },
+    dayFirst: { title: 'Day first', description: '03/04 is April 3' },
+    monthFirst: { title: 'Month first', description: '03/04 is March 4' },
+  },
+  continue: 'Continue',
+  confirm: 'Import',
+  counts: {
+    addedEntryCount: 'New entries',
+    replacedEntryCount: 'Updated meal totals',
+    addedWeightCount: 'New weights',
+    duplicateEntryCount: 'Entries you already have',
+    keptWeightCount: 'Days that keep your weight',
+  },
+  quickEntryHint: 'Foods are added as quick entries, with their name and nutrients.',
+  nothingFound: 'This file has no entries or weights to import.',
+  skippedRows_one: '{{rowCount}} skipped row',
+  skippedRows_other: '{{rowCount}} skipped rows',
+  lines_one: 'Line {{lines}}',
+  lines_other: 'Lines {{lines}}',
+  linesAndMore: 'Lines {{lines}} and {{hiddenCount}} more',
+  skipReasons: {
+    deleted: 'Deleted in the other app',
+    exercise: 'Exercise, not food',
+    otherMeasurement: 'A measurement other than weight',
+    invalidDate: 'Unreadable date',
+    missingValue: 'No calories or weight',
+    invalidNumber: 'Unreadable number',
+    ambiguousNumber: 'A number that can be read in two ways',
+    outOfRange: 'A value outside the allowed range',
+    unknownUnit: 'Unknown unit',
+    columnCount: 'Columns don’t match the header',
+    earlierWeight: 'That day has a later weight',
+  },
+  errors: {
+    weightUnitRequired: 'The file doesn’t say. One of its weights is {{value}}.',
+    dateOrderRequired: 'A date like {{value}} can be read in two ways.',
+    emptyFile: 'The file is empty.',
+    unknownLayout:
+      'Tarebook doesn’t recognize its content. Choose a backup, an export of a supported app, or a CSV file with the columns “Date” and “Weight”.',
+    invalidQuotes: 'A quotation mark on line {{line}} of {{fileName}} is never closed.',
+    spreadsheetFile: 'It is a spreadsheet workbook. Open it and save it as “CSV UTF-8” first.',
+    damagedArchive:
+      'The ZIP file is damaged or has a password. Unzip it and choose the CSV file, or download it again.',
+  },
 };
