@@ -15,6 +15,8 @@ interface FoodRowProps {
   food: FoodWithServings;
   /** The amount that the row shows. Defaults to the food's default portion. */
   portion?: Portion;
+  /** Shown instead of the amount. */
+  warning?: string;
   /** Defaults to the icon of the food's category or source. */
   icon?: IconName;
   /** Offered on a long press and to screen readers. */
@@ -30,7 +32,7 @@ interface FoodRowProps {
 
 export function FoodRow(props: FoodRowProps): ReactNode {
   const { food, portion = getDefaultPortion(food), icon = getFoodIcon(food) } = props;
-  const { actions, onPress, onAdd, isAdded, accessory } = props;
+  const { warning, actions, onPress, onAdd, isAdded, accessory } = props;
   const { t } = useTranslation();
   const getPortionLabel = usePortionLabel();
   const menuProps = useLongPressMenu(food.name, actions);
@@ -47,8 +49,8 @@ export function FoodRow(props: FoodRowProps): ReactNode {
     <ListRow
       icon={icon}
       title={food.name}
-      subtitle={getPortionLabel(food, portion)}
-      subtitleColor={isFoodIncomplete(food) ? 'warning' : undefined}
+      subtitle={warning ?? getPortionLabel(food, portion)}
+      subtitleColor={warning || isFoodIncomplete(food) ? 'warning' : undefined}
       onPress={onPress}
       accessory={addButton ?? accessory}
       {...menuProps}

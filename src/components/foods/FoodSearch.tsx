@@ -1,74 +1,103 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
-import { useFoodLabels } from '../../hooks/useFoodLabels';
-import { useFoodList } from '../../hooks/useFoods';
-import { useOpenFood } from '../../hooks/useOpenFood';
-import { useAppNavigation, type FoodDestination } from '../../navigation/routes';
-import { Button } from '../ui/Button';
+import { useFoodSearch } from '../../hooks/useFoodSearch';
+import type { FoodDestination } from '../../navigation/routes';
+import { parseQuickEntry } from '../../services/phrases/quickEntryParser';
 import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
-import { RowGroupItem } from '../ui/RowGroup';
+import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
+import { CreateFoodRow } from './CreateFoodRow';
+import { FoodSectionList } from './FoodSectionList';
+import { OnlineSearchSection } from './OnlineSearchSection';
+import { PhrasePreview } from './PhrasePreview';
+import { QuickEntryOffer } from './QuickEntryOffer';
 
 interface FoodSearchProps {
   destination: FoodDestination;
+  /** With `onTextChange`, it lets the text outlive this component. */
+  initialText?: string;
+  onTextChange?(text: string): void;
 }
 
-export function FoodSearch({ destination }: FoodSearchProps): ReactNode {
+/** The search field with local and online results. For a meal it also takes phrases and kcal. */
+export function FoodSearch({ destination, initialText, onTextChange }: FoodSearchProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { getFoodDescription } = useFoodLabels();
-  const openFood = useOpenFood();
-  const [query, setQuery] = useState('');
-  const { items: foods, loadNextPage } = useFoodList(query);
+  const slot = destination.kind === 'meal' ? destination.slot : null;
+  const { text, setText, result } = useFoodSearch(slot?.meal ?? null, initialText);
+  const [submittedQuery, setSubmittedQuery] = useState<string | null>(null);
+  const quickEntry = slot && parseQuickEntry(text);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setSubmittedQuery(null);
+    onTextChange?.(nextText);
+  }
+
+  function submitQuery(): void {
+    setSubmittedQuery(text.trim());
+  }
+
+  function renderEmptyState(query: string): ReactElement | null {
+    if (quickEntry) return null;
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t(query === '' ? 'addEntry.start' : 'addEntry.noMatch')}
+        message={t(query === '' ? 'addEntry.startMessage' : 'addEntry.noMatchMessage')}
+      />
+    );
+  }
+
+  const onlineSection = result && (
+    <OnlineSearchSection
+      query={result.foodText}
+      isSubmitted={submittedQuery === result.query}
+      destination={destination}
+      onSubmit={submitQuery}
+    />
+  );
 
   return (
     <View style={styles.container}>
-      <SearchField
-        label={t('addEntry.searchPlaceholder')}
-        value={query}
-        onChangeText={setQuery}
-        autoFocus
-      />
-      {foods && (
-        <FlashList
-          data={foods}
-          keyExtractor={(food) => food.id}
-          keyboardShouldPersistTaps="handled"
-          onEndReached={loadNextPage}
-          renderItem={({ item: food, index }) => (
-            <RowGroupItem isFirst={index === 0} isLast={index === foods.length - 1}>
-              <ListRow
-                title={food.name}
-                subtitle={getFoodDescription(food)}
-                icon="restaurant-outline"
-                onPress={() => openFood(food, destination)}
+      <View style={styles.header}>
+        <SearchField
+          label={t('addEntry.searchPlaceholder')}
+          value={text}
+          onChangeText={changeText}
+          onSubmitEditing={submitQuery}
+          autoFocus
+        />
+        {quickEntry && <QuickEntryOffer draft={{ ...quickEntry, ...slot }} />}
+      </View>
+      {slot && result?.phraseItems && (
+        <PhrasePreview matchedItems={result.phraseItems} slot={slot} onTextChange={changeText}>
+          {onlineSection}
+        </PhrasePreview>
+      )}
+      {result && !result.phraseItems && (
+        <FoodSectionList
+          result={result}
+          destination={destination}
+          renderEmptyState={renderEmptyState}
+          footer={
+            <>
+              {!quickEntry && onlineSection}
+              <CreateFoodRow
+                name={quickEntry ? (quickEntry.label ?? '') : result.foodText}
+                destination={destination}
               />
-            </RowGroupItem>
-          )}
-          ListEmptyComponent={
-            <EmptyState
-              icon="search-outline"
-              title={t('addEntry.noMatch')}
-              message={t('addEntry.noMatchMessage')}
-            />
+              {slot && result.query === '' && <Notice message={t('addEntry.phrase.tip')} />}
+            </>
           }
         />
       )}
-      <Button
-        label={t('addEntry.createFood')}
-        variant="secondary"
-        onPress={() =>
-          navigation.navigate('FoodEdit', { mode: 'create', name: query, destination })
-        }
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: 0 },
+  container: { flex: 1 },
+  header: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
 });

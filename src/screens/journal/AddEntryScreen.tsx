@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FoodSearch } from '../../components/foods/FoodSearch';
+import { RecentFoods } from '../../components/foods/RecentFoods';
 import { AddEntryTitle } from '../../components/journal/AddEntryTitle';
 import { QuickEntryFields } from '../../components/journal/QuickEntryFields';
 import { Button } from '../../components/ui/Button';
@@ -22,7 +23,8 @@ export function AddEntryScreen({ route, navigation }: AppScreenProps<'AddEntry'>
   const openJournal = useOpenJournal();
   const [slot, setSlot] = useState(route.params.slot);
   const [tab, setTab] = useState<AddEntryTab>(route.params.initialTab ?? 'search');
-  // The form lives here, so its text survives a visit to another tab.
+  // The search text and the form live here, so they survive a visit to another tab.
+  const [searchText, setSearchText] = useState('');
   const { form, saveEntry } = useQuickEntryForm(slot);
   const destination = { kind: 'meal', slot } as const;
 
@@ -52,7 +54,16 @@ export function AddEntryScreen({ route, navigation }: AppScreenProps<'AddEntry'>
           onSelect={selectTab}
         />
       </View>
-      {tab !== 'quick' && <FoodSearch destination={destination} />}
+      {tab === 'search' && (
+        <FoodSearch
+          destination={destination}
+          initialText={searchText}
+          onTextChange={setSearchText}
+        />
+      )}
+      {tab === 'recent' && (
+        <RecentFoods destination={destination} onOpenSearch={() => setTab('search')} />
+      )}
       {tab === 'quick' && (
         <ScreenBody footer={<Button label={t('common.save')} onPress={saveEntry} />}>
           <Card>

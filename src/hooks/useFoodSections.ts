@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { usePreferences } from '../context/PreferencesContext';
+import {
+  paginateSections,
+  readFoodSections,
+  type FoodSection,
+  type SectionId,
+} from '../services/search/foodSections';
+import type { SearchResult } from '../services/search/searchResult';
+import { useStoreQuery } from './useStoreQuery';
+
+export interface LoadedSections extends Pick<SearchResult, 'query' | 'amount'> {
+  sections: FoodSection[];
+}
+
+interface FoodSectionsState {
+  /** Holds the previous result's sections until the current ones have been read. */
+  loadedSections: LoadedSections | undefined;
+  expandSection(sectionId: SectionId): void;
+}
+
+/** Reads the current foods and last amounts for the rows of `result` that are shown. */
+export function useFoodSections({ query, amount, sections }: SearchResult): FoodSectionsState {
+  const { language } = usePreferences();
+  const [expansion, setExpansion] = useState({ query, sectionIds: [] as SectionId[] });
+  const expandedIds = expansion.query === query ? expansion.sectionIds : [];
+  const pages = paginateSections(sections, expandedIds);
+  const loadedSections = useStoreQuery({
+    queryKey: ['foodSections', query, amount, pages, language],
+    tables: ['foods', 'entries'],
+    readData: async (database) => ({
+      query,
+      amount,
+      sections: await readFoodSections(database, pages, language),
+    }),
+    keepsPreviousData: true,
+  });
+  return {
+    loadedSections,
+    expandSection: (sectionId) => setExpansion({ query, sectionIds: [...expandedIds, sectionId] }),
+  };
+}

@@ -1,0 +1,67 @@
+import { findMeasureUnit, MEASURE_UNIT_SOURCE } from './measureUnits';
+import { NUMBER_WORD_SOURCE, NUMERAL_SOURCE, parseQuantity } from './quantityParser';
+import { findTypedServingUnit } from './servingWords';
+
+/** One way to divide a text into a quantity, a unit and a food. */
+export interface TypedAmount {
+  /** Null for a malformed number, such as "1.2.3". */
+  quantity: number | null;
+  /** As typed. Null for a count, as in "2 eggs". */
+  unitText: string | null;
+  foodText: string;
+}
+
+const QUANTITY = `(${NUMERAL_SOURCE}|(?:${NUMBER_WORD_SOURCE})(?= ))`;
+const OPTIONAL_OF = '(?:of (?:an? )?)?';
+
+const LEADING_MEASURE_PATTERN = new RegExp(
+  `^${QUANTITY} ?(${MEASURE_UNIT_SOURCE})\\.?(?: ${OPTIONAL_OF}(.+))?$`,
+  'i',
+);
+const LEADING_COUNT_PATTERN = new RegExp(`^${QUANTITY}(?: ?[x×])? ${OPTIONAL_OF}([^%].*)$`, 'i');
+const LEADING_WORD_PATTERN = new RegExp(`^([^ ]+?)\\.? ${OPTIONAL_OF}(.+)$`, 'i');
+const TRAILING_UNIT_PATTERN = new RegExp(
+  `^(.+?),? \\(?(${NUMERAL_SOURCE}) ?(${MEASURE_UNIT_SOURCE}|[^\\d .)]+)\\.?\\)?$`,
+  'i',
+);
+const TRAILING_COUNT_PATTERN = new RegExp(
+  `^(.+?) (?:[x×] ?(${NUMERAL_SOURCE})|(${NUMERAL_SOURCE}) ?[x×])$`,
+  'i',
+);
+
+function createReading(
+  quantityText = '',
+  unitText: string | null = null,
+  foodText = '',
+): TypedAmount {
+  // Only grams and milliliters reach the thousands: "1,500 l" is one and a half liters.
+  const allowsGrouping = unitText !== null && findMeasureUnit(unitText)?.amount === 1;
+  return { quantity: parseQuantity(quantityText, allowsGrouping), unitText, foodText };
+}
+
+/** After a number, the next word is a unit in "2 slices bread" and not in "2 fried eggs". */
+function listLeadingReadings(text: string): TypedAmount[] {
+  const measureMatch = LEADING_MEASURE_PATTERN.exec(text);
+  if (measureMatch) return [createReading(measureMatch[1], measureMatch[2], measureMatch[3])];
+  const [, quantityText, remainder] = LEADING_COUNT_PATTERN.exec(text) ?? [];
+  if (remainder === undefined) return [];
+  const countReading = createReading(quantityText, null, remainder);
+  const [, unitText, foodText] = LEADING_WORD_PATTERN.exec(remainder) ?? [];
+  if (unitText === undefined) return [countReading];
+  const unitReading = createReading(quantityText, unitText, foodText);
+  return findTypedServingUnit(unitText) ? [unitReading, countReading] : [countReading, unitReading];
+}
+
+/** A number after the food needs a known unit, because "Flour 405" is a name. */
+function listTrailingReadings(text: string): TypedAmount[] {
+  const countMatch = TRAILING_COUNT_PATTERN.exec(text);
+  if (countMatch) return [createReading(countMatch[2] ?? countMatch[3], null, countMatch[1])];
+  const [, foodText, quantityText, unitText] = TRAILING_UNIT_PATTERN.exec(text) ?? [];
+  const hasKnownUnit = unitText && (findMeasureUnit(unitText) ?? findTypedServingUnit(unitText));
+  return hasKnownUnit ? [createReading(quantityText, unitText, foodText)] : [];
+}
+
+/** Lists the readings of `text`, the most likely first. Its words are separated by single spaces. */
+export function listAmountReadings(text: string): TypedAmount[] {
+  return [...listLeadingReadings(text), ...listTrailingReadings(text)];
+}

@@ -1,0 +1,77 @@
+import type { FoodNameRow, FoodUsage } from '../../database/foodUsageRepository';
+import type { Language } from '../../domain/types';
+import { listCatalogItems } from '../catalog/catalog';
+import { toFoodDocument } from '../catalog/catalogSearch';
+import { FoodIndex, type SearchHit } from './FoodIndex';
+import { processInSlices } from './processInSlices';
+
+// Larger than the score difference between a complete name and a typed prefix.
+const HISTORY_BONUS = 4;
+const FREQUENCY_WEIGHT = 0.4;
+
+/** Each list is sorted best first. */
+export interface LocalHits {
+  storedHits: SearchHit[];
+  /** Built-in foods that were never used. */
+  catalogHits: SearchHit[];
+}
+
+/** Searches own, cached and built-in foods, and ranks them by the user's history. */
+export class LocalFoodIndex {
+  private readonly index: FoodIndex;
+  private hasCatalog = false;
+  private storedFoods = new Map<string, FoodNameRow>();
+  private usageWeights = new Map<string, number>();
+
+  constructor(readonly language: Language) {
+    this.index = new FoodIndex(language);
+  }
+
+  /** `rows` holds every stored food. Only new and renamed ones are indexed again. */
+  async updateFoods(rows: readonly FoodNameRow[], usage: readonly FoodUsage[]): Promise<void> {
+    if (!this.hasCatalog) await this.indexCatalog();
+    this.hasCatalog = true;
+    await this.indexStoredFoods(rows);
+    this.usageWeights = new Map(usage.map(({ foodId, weight }) => [foodId, weight]));
+  }
+
+  findHits(query: string): LocalHits {
+    const storedHits: SearchHit[] = [];
+    const catalogHits: SearchHit[] = [];
+    for (const hit of this.index.listHits(query)) {
+      const storedFood = this.storedFoods.get(hit.foodId);
+      if (storedFood) hit.score += this.getHistoryBonus(storedFood);
+      (storedFood ? storedHits : catalogHits).push(hit);
+    }
+    storedHits.sort((first, second) => second.score - first.score);
+    return { storedHits, catalogHits };
+  }
+
+  private getHistoryBonus({ id, isFavorite }: FoodNameRow): number {
+    const weight = (this.usageWeights.get(id) ?? 0) + isFavorite;
+    return weight === 0 ? 0 : HISTORY_BONUS + FREQUENCY_WEIGHT * Math.log2(1 + weight);
+  }
+
+  private indexCatalog(): Promise<void> {
+    return processInSlices(listCatalogItems(this.language), (item) =>
+      this.index.upsertFood(toFoodDocument(item)),
+    );
+  }
+
+  /** A stored built-in food keeps the catalog's document, whose name follows the language. */
+  private async indexStoredFoods(rows: readonly FoodNameRow[]): Promise<void> {
+    const currentFoods = new Map<string, FoodNameRow>();
+    await processInSlices(rows, (row) => {
+      currentFoods.set(row.id, row);
+      const indexedRow = this.storedFoods.get(row.id);
+      const isUnchanged = indexedRow?.name === row.name && indexedRow.brand === row.brand;
+      if (isUnchanged || row.source === 'builtin') return;
+      const name = row.brand === null ? row.name : `${row.name} (${row.brand})`;
+      this.index.upsertFood({ foodId: row.id, names: [name], popularity: 0 });
+    });
+    for (const { id, source } of this.storedFoods.values()) {
+      if (source !== 'builtin' && !currentFoods.has(id)) this.index.removeFood(id);
+    }
+    this.storedFoods = currentFoods;
+  }
+}

@@ -1,0 +1,63 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import { isNumericWord, splitWords } from './searchWords';
+
+// The shorter a word is, the more likely it is that one edit leads to a different food.
+const MIN_WORD_LENGTHS = { omission: 4, anyEdit: 5, firstLetterEdit: 7, twoEdits: 11 };
+
+/** Correctly spelled foods that the built-in data may lack: "Schorle" is not a typo of "Scholle". */
+const UNCORRECTED_WORDS = new Set(
+  splitWords(`quark quorn skyr topfen schorle radler spezi mate matcha mochi chai latte lassi mett
+    harzer seitan pils roti dosa poke ramen gyros döner paneer halloumi brezn schmand`),
+);
+
+function collapseDoubleLetters(word: string): string {
+  return word.replace(/(.)\1+/g, '$1');
+}
+
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
+function isPlausibleEdit(typedWord: string, knownWord: string): boolean {
+  const { length } = typedWord;
+  if (length < MIN_WORD_LENGTHS.firstLetterEdit && typedWord[0] !== knownWord[0]) return false;
+  return length >= MIN_WORD_LENGTHS.anyEdit || knownWord.length > length;
+}
+
+/** Finds the known words of which a typed word is a likely misspelling. */
+export class SpellingDictionary {
+  /** Keyed without double letters, so that "brocolli" is at distance 0 from "broccoli". */
+  private readonly wordsByKey = new SearchableMap<string[]>();
+
+  addWord(word: string): void {
+    if (isNumericWord(word)) return;
+    this.wordsByKey.fetch(collapseDoubleLetters(word), () => []).push(word);
+  }
+
+  listCorrections(word: string): string[] {
+    if (isNumericWord(word) || UNCORRECTED_WORDS.has(word)) return [];
+    const sameKeyWords = this.listWordsWithKeyOf(word);
+    if (sameKeyWords.length > 0 || word.length < MIN_WORD_LENGTHS.omission) return sameKeyWords;
+
+    const nearestWords = [
+      ...listTranspositions(word).flatMap((variant) => this.listWordsWithKeyOf(variant)),
+      ...this.listWordsWithinDistance(word, 1),
+    ];
+    const allowsTwoEdits = nearestWords.length === 0 && word.length >= MIN_WORD_LENGTHS.twoEdits;
+    return allowsTwoEdits ? this.listWordsWithinDistance(word, 2) : nearestWords;
+  }
+
+  private listWordsWithKeyOf(word: string): string[] {
+    return this.wordsByKey.get(collapseDoubleLetters(word)) ?? [];
+  }
+
+  private listWordsWithinDistance(word: string, maxDistance: number): string[] {
+    return [...this.wordsByKey.fuzzyGet(collapseDoubleLetters(word), maxDistance).values()]
+      .flatMap(([knownWords]) => knownWords)
+      .filter((knownWord) => isPlausibleEdit(word, knownWord));
+  }
+}
