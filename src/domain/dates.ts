@@ -40,6 +40,14 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
+export function getEarlierDate(date: LocalDate, otherDate: LocalDate): LocalDate {
+  return date < otherDate ? date : otherDate;
+}
+
+export function getLaterDate(date: LocalDate, otherDate: LocalDate): LocalDate {
+  return date > otherDate ? date : otherDate;
+}
+
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
@@ -89,6 +97,18 @@ export function countDaysInRange({ startDate, endDate }: DateRange): number {
 export function listDates(range: DateRange): LocalDate[] {
   const dayCount = countDaysInRange(range);
   return Array.from({ length: dayCount }, (_, index) => addDays(range.startDate, index));
+}
+
+/** Sets `bound` to `date`. If that would reverse the range, the result is that single day. */
+export function moveRangeBound(
+  range: DateRange,
+  bound: keyof DateRange,
+  date: LocalDate,
+): DateRange {
+  const movedRange = { ...range, [bound]: date };
+  return movedRange.startDate <= movedRange.endDate
+    ? movedRange
+    : { startDate: date, endDate: date };
 }
 
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {

@@ -29,7 +29,7 @@ test('acceptance check 7: 165.0 lb is stored as 74.8 kg and displays as 165.0 lb
   await addWeight('165.0');
 
   expect(await readWeightsByDate(database)).toEqual({ [TODAY]: expect.closeTo(74.84274105, 8) });
-  expect(screen.getByRole('button', { name: 'Weight, 165.0 lb' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Body weight, 165.0 lb' })).toBeVisible();
 });
 
 test('the sheet opens focused on the last weight, selected', async () => {
@@ -67,7 +67,7 @@ test('saving an unchanged value in pounds keeps the stored kilograms', async () 
     weights: [buildWeight(TODAY, 75)],
     settings: { unitSystem: 'imperial' },
   });
-  await pressButton('Weight, 165.3 lb');
+  await pressButton('Body weight, 165.3 lb');
   await pressButton('Save');
 
   expect(await readWeightsByDate(database)).toEqual({ [TODAY]: 75 });
@@ -84,7 +84,7 @@ test('a failed save shows an error and keeps the typed value', async () => {
 
 test('the sheet deletes its weight', async () => {
   const { database } = await renderApp({ weights: [buildWeight(TODAY, 75)] });
-  await pressButton('Weight, 75.0 kg');
+  await pressButton('Body weight, 75.0 kg');
   await pressButton('Delete');
 
   expect(await readWeightsByDate(database)).toEqual({});
@@ -121,7 +121,7 @@ describe('adding to a date that has a weight', () => {
 describe('moving a weight onto a date that has one', () => {
   async function moveAndReplace() {
     const app = await renderApp({ weights: [buildWeight(YESTERDAY, 75), buildWeight(TODAY, 74)] });
-    await pressButton('Weight, 74.0 kg');
+    await pressButton('Body weight, 74.0 kg');
     await saveOnYesterday();
     await pressButton('Replace');
     return app;

@@ -24,7 +24,7 @@ export function JournalWeightRow({ date }: JournalWeightRowProps): ReactNode {
       {weight ? (
         <ListRow
           icon="scale-outline"
-          title={t('weight.title')}
+          title={t('weight.journalRow')}
           measurement={{ value: formatWeightValue(weight.weightKg), unit: weightUnit }}
           onPress={() => navigate('WeightEdit', { date: weight.date, editedWeight: weight })}
         />

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import { useFormatter } from '../../context/PreferencesContext';
+import type { TopFood } from '../../database/topFoodsQuery';
+import { useEntryLabels } from '../../hooks/useEntryLabels';
+import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/Caption';
+import { Card } from '../ui/Card';
+import { LinearProgress } from '../ui/LinearProgress';
+import { ValueText } from '../ui/ValueText';
+
+interface TopFoodsCardProps {
+  /** Highest `totalKcal` first. */
+  topFoods: readonly TopFood[];
+}
+
+export function TopFoodsCard({ topFoods }: TopFoodsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatKcal, formatNumber } = useFormatter();
+  const { getEntryName } = useEntryLabels();
+  const maxKcal = topFoods[0]?.totalKcal;
+  if (maxKcal === undefined) return null;
+
+  return (
+    <Card title={t('statistics.topFoods')}>
+      {topFoods.map(({ latestEntry, totalKcal, entryCount }) => {
+        const name = getEntryName(latestEntry);
+        const countLabel = t('statistics.entryCount', { count: entryCount });
+        const label = `${name}, ${formatKcal(totalKcal)}, ${countLabel}`;
+        return (
+          <View key={latestEntry.id} accessible role="group" aria-label={label}>
+            <View style={styles.labels}>
+              <AppText weight="medium" numberOfLines={2} style={styles.name}>
+                {name}
+              </AppText>
+              <Caption isTabular>{`${formatNumber(entryCount)}×`}</Caption>
+              <ValueText value={formatNumber(totalKcal)} unit="kcal" isTabular />
+            </View>
+            <View aria-hidden>
+              <LinearProgress label={name} fraction={totalKcal / maxKcal} />
+            </View>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});
