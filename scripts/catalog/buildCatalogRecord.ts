@@ -1,5 +1,5 @@
 import type { FoodCategory } from '../../src/domain/foodCategories';
-import { NUMBER_RANGES } from '../../src/domain/limits';
+import { isInRange, NUMBER_RANGES } from '../../src/domain/limits';
 import { SALT_GRAMS_PER_SODIUM_GRAM } from '../../src/domain/nutrients';
 import { roundHalfUp } from '../../src/domain/rounding';
 import type { Nutrients } from '../../src/domain/types';
@@ -14,6 +14,9 @@ import type { UsdaFood } from './usdaArchive';
 
 const FLUID_OUNCES_PER_CUP = 8;
 const MILLIGRAMS_PER_GRAM = 1000;
+
+/** In g/ml, from a milkshake to a liqueur. It rejects measures such as a cup of cola with ice. */
+const DENSITY_RANGE = { min: 0.79, max: 1.2 };
 
 /** Smaller servings keep one decimal; larger ones are whole grams or milliliters. */
 const SMALL_SERVING_LIMIT = 20;
@@ -46,7 +49,11 @@ function getMeasureFluidOunces(measure: string): number {
 /** Returns g/ml. */
 function calculateDensity(food: UsdaFood, volumeMeasure: string): number {
   const milliliters = convertToMetric(getMeasureFluidOunces(volumeMeasure), 'fl oz');
-  return getMeasureGrams(food, volumeMeasure) / milliliters;
+  const density = getMeasureGrams(food, volumeMeasure) / milliliters;
+  if (!isInRange(density, DENSITY_RANGE)) {
+    throw new Error(`"${food.description}" has an implausible density of ${density.toFixed(2)} g/ml`);
+  }
+  return density;
 }
 
 /** Converts to the conventions of a European label: carbs without fiber, and salt for sodium. */

@@ -3,26 +3,23 @@ import type { en } from '../en';
 export const foods: typeof en.foods = {
   title: 'Lebensmittel',
   create: 'Anlegen',
+  search: 'Lebensmittel suchen',
   source: 'Quelle',
   groups: { all: 'Alle', own: 'Eigene', recipes: 'Rezepte', online: 'Online', builtin: 'Basis' },
   sections: { stored: 'Deine Lebensmittel', builtin: 'Basis-Lebensmittel' },
   deleted: '{{name}} gelöscht',
-  showAllMatches: 'Überall suchen',
   empty: {
-    own: {
-      title: 'Noch keine eigenen Lebensmittel',
-      message: 'Gib die Nährwerte einmal ein und nutze sie immer wieder.',
-    },
-    recipes: {
-      title: 'Noch keine Rezepte',
-      message: 'Stell Zutaten einmal zusammen und trag sie portionsweise ein.',
-    },
-    online: {
-      title: 'Noch keine Online-Produkte',
-      message: 'Was du aus Open Food Facts einträgst, bleibt hier, auch offline.',
-    },
-    filteredMessage: 'Mit diesem Filter gibt es keinen Treffer.',
-  },
+noMatch: {
+title: 'Nichts gefunden', message: 'Prüfe die Schreibweise oder leg es selbst an.', action: 'Lebensmittel anlegen' },
+noMatchInGroup: {
+title: 'Kein Treffer mit diesem Filter', message: 'Vielleicht steht es unter einem anderen.', action: 'Überall suchen' },
+own: {
+title: 'Noch nichts angelegt', message: 'Gib die Nährwerte einmal ein und nutze sie immer wieder.', action: 'Lebensmittel anlegen' },
+recipes: {
+title: 'Noch keine Rezepte', message: 'Stell Zutaten einmal zusammen und trag sie portionsweise ein.', action: 'Rezept anlegen' },
+online: {
+title: 'Noch keine Online-Produkte', message: 'Was du aus Open Food Facts nutzt, bleibt hier, auch offline.', action: 'Produkt scannen' },
+},
   category: 'Kategorie',
   categories: {
     all: 'Alle Kategorien',

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isFoodIncomplete } from '../../domain/foods';
+import { calculateEntryNutrients } from '../../domain/nutrients';
+import type { Food } from '../../domain/types';
+import type { MenuAction } from '../../hooks/useDialogs';
+import { NutrientPreview } from '../journal/NutrientPreview';
+import { SecondaryNutrients } from '../journal/SecondaryNutrients';
+import { Divider } from '../ui/Divider';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+
+interface FoodDetailsSheetProps {
+  food: Food;
+  actions: readonly MenuAction[];
+  onResult(action: MenuAction): void;
+}
+
+/** The food's nutrients per 100 base units, above its actions. */
+export function FoodDetailsSheet({ food, actions, onResult }: FoodDetailsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const nutrients = calculateEntryNutrients(food, 100, 1);
+  const subtitleParts = [
+    food.brand,
+    t(`entry.sources.${food.source}`),
+    t('foodEdit.per100', { unit: food.baseUnit }),
+  ];
+
+  return (
+    <Sheet title={food.name} subtitle={subtitleParts.filter(Boolean).join(' · ')}>
+      {isFoodIncomplete(food) ? (
+        <Notice tone="warning" message={t('foodEdit.incompleteNotice')} />
+      ) : (
+        <>
+          <NutrientPreview nutrients={nutrients} />
+          <SecondaryNutrients nutrients={nutrients} />
+          <Divider />
+        </>
+      )}
+      <View>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            icon={action.icon}
+            color={action.isDestructive ? 'error' : 'text'}
+            onPress={() => onResult(action)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
