@@ -18,11 +18,21 @@ const LABEL: FoodLabel = {
 };
 
 function convertSample(labelChanges: Partial<FoodLabel>, nutrientChanges = {}) {
-  const nutrientsXml = Object.entries({ Energy: 100, Protein: 5, Carbs: 20, Fat: 1, ...nutrientChanges })
+  const nutrientsXml = Object.entries({
+    Energy: 100,
+    Protein: 5,
+    Carbs: 20,
+    Fat: 1,
+    ...nutrientChanges,
+  })
     .map(([name, amount]) => `<nutrient amount="${amount}" name="${name}"/>`)
     .join('');
   const food = parseUsdaFood('Sample, raw', MEASURES_XML + nutrientsXml);
-  const [, , , baseUnit, values, servings] = buildCatalogRecord({ ...LABEL, ...labelChanges }, 'fruit', food);
+  const [, , , baseUnit, values, servings] = buildCatalogRecord(
+    { ...LABEL, ...labelChanges },
+    'fruit',
+    food,
+  );
   const [kcal, protein, carbs, fat, sugar, fiber, salt] = values;
   return { baseUnit, servings, kcal, protein, carbs, fat, sugar, fiber, salt };
 }
@@ -57,11 +67,22 @@ test('ounces need no measure in the archive', () => {
   expect(servings).toEqual([['portion', 85]]);
 });
 
-test.each(['cup', 'can 12 fl oz'])('the measure "%s" gives a drink a density of 1.1', (volumeMeasure) => {
-  const drink = convertSample({ volumeMeasure, servings: [{ unit: 'glass', count: 1, measure: 'cup' }] });
+test.each(['cup', 'can 12 fl oz'])(
+  'the measure "%s" gives a drink a density of 1.1',
+  (volumeMeasure) => {
+    const drink = convertSample({
+      volumeMeasure,
+      servings: [{ unit: 'glass', count: 1, measure: 'cup' }],
+    });
 
-  expect(drink).toMatchObject({ baseUnit: 'ml', kcal: 110, protein: 5.5, servings: [['glass', 237]] });
-});
+    expect(drink).toMatchObject({
+      baseUnit: 'ml',
+      kcal: 110,
+      protein: 5.5,
+      servings: [['glass', 237]],
+    });
+  },
+);
 
 test.each<[Partial<FoodLabel>, string]>([
   [{ usdaDescription: 'Other' }, 'USDA id 00001 is "Sample, raw", not "Other"'],

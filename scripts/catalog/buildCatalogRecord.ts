@@ -51,7 +51,9 @@ function calculateDensity(food: UsdaFood, volumeMeasure: string): number {
   const milliliters = convertToMetric(getMeasureFluidOunces(volumeMeasure), 'fl oz');
   const density = getMeasureGrams(food, volumeMeasure) / milliliters;
   if (!isInRange(density, DENSITY_RANGE)) {
-    throw new Error(`"${food.description}" has an implausible density of ${density.toFixed(2)} g/ml`);
+    throw new Error(
+      `"${food.description}" has an implausible density of ${density.toFixed(2)} g/ml`,
+    );
   }
   return density;
 }

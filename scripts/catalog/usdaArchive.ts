@@ -1,6 +1,6 @@
 /** Reads usda_sr24.jar: a ZIP archive with an index of current foods and one XML file per food. */
-import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
 
 export interface UsdaFood {
   description: string;

@@ -3,31 +3,58 @@ import { createSeededStore } from '../../test/seedData';
 import type { FoodWithServings } from '../domain/types';
 import { listStoredFoods } from './foodListRepository';
 
-const NAMES = ['Müsli', 'Äpfel', 'Weißbrot', 'Cocoa 70%', 'trail_mix', "Baker's rye", '12" pizza', 'Banana bread', 'Banana'];
+const NAMES = [
+  'Müsli',
+  'Äpfel',
+  'Weißbrot',
+  'Cocoa 70%',
+  'trail_mix',
+  "Baker's rye",
+  '12" pizza',
+  'Banana bread',
+  'Banana',
+];
 
-async function searchNames(query: string, foods: FoodWithServings[] = NAMES.map((name) => buildFood({ name }))) {
+async function searchNames(
+  query: string,
+  foods: FoodWithServings[] = NAMES.map((name) => buildFood({ name })),
+) {
   const { database } = await createSeededStore({ foods });
-  const matches = await listStoredFoods(database, { group: 'all', query }, { offset: 0, limit: 50 });
+  const matches = await listStoredFoods(
+    database,
+    { group: 'all', query },
+    { offset: 0, limit: 50 },
+  );
   return matches.map((food) => food.name);
 }
 
 test.each([
-  ['musli', 'Müsli'], ['muesli', 'Müsli'], ['MÜSLI', 'Müsli'], ['apfel', 'Äpfel'], ['weissbrot', 'Weißbrot'],
+  ['musli', 'Müsli'],
+  ['muesli', 'Müsli'],
+  ['MÜSLI', 'Müsli'],
+  ['apfel', 'Äpfel'],
+  ['weissbrot', 'Weißbrot'],
 ])('"%s" finds "%s" regardless of case and diacritics', async (query, name) => {
   expect(await searchNames(query)).toEqual([name]);
 });
 
-test.each([['%', 'Cocoa 70%'], ['_', 'trail_mix'], ["'", "Baker's rye"], ['"', '12" pizza']])(
-  '%s is plain text',
-  async (query, name) => {
-    expect(await searchNames(query)).toEqual([name]);
-  },
-);
+test.each([
+  ['%', 'Cocoa 70%'],
+  ['_', 'trail_mix'],
+  ["'", "Baker's rye"],
+  ['"', '12" pizza'],
+])('%s is plain text', async (query, name) => {
+  expect(await searchNames(query)).toEqual([name]);
+});
 
 test('"Banana" ranks above "Banana bread" and above a match inside a name', async () => {
   const foods = ['Apple and banana', 'Banana bread', 'Banana'].map((name) => buildFood({ name }));
 
-  expect(await searchNames('banana', foods)).toEqual(['Banana', 'Banana bread', 'Apple and banana']);
+  expect(await searchNames('banana', foods)).toEqual([
+    'Banana',
+    'Banana bread',
+    'Apple and banana',
+  ]);
 });
 
 test('terms match in any order', async () => {

@@ -2,7 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { listEntriesByDate } from '../../src/database/entryRepository';
 import { findFoodById } from '../../src/database/foodRepository';
 import { buildFood, buildFoodEntry, TODAY, YESTERDAY } from '../builders';
-import { fillField, fillFields, getField, longPressButton, openTab, pressButton, renderApp, selectOption } from './app';
+import {
+  fillField,
+  fillFields,
+  getField,
+  longPressButton,
+  openTab,
+  pressButton,
+  renderApp,
+  selectOption,
+} from './app';
 import { listFoodNames, openFoodDetails, renderFoodsTab, selectFoodAction } from './foodsTab';
 
 const bread = buildFood({ salt100: 1.25 });

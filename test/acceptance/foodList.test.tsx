@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
 import { FlashList } from '@shopify/flash-list';
+import { act, screen } from '@testing-library/react-native';
 import { createBaseUnitPortion } from '../../src/domain/portions';
 import { buildFood } from '../builders';
 import { fillField, getField, pressButton, selectOption, waitUntilIdle } from './app';
@@ -20,7 +20,9 @@ const foods = [bread, granola, toast];
 test('"All" lists stored foods and built-in foods', async () => {
   await renderFoodsTab({ foods });
 
-  expect(listFoodNames()).toEqual(expect.arrayContaining(['House bread', 'Nut granola', 'Sunday toast', 'Acorn squash, baked']));
+  expect(listFoodNames()).toEqual(
+    expect.arrayContaining(['House bread', 'Nut granola', 'Sunday toast', 'Acorn squash, baked']),
+  );
 });
 
 test.each([

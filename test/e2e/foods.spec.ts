@@ -17,7 +17,10 @@ test.beforeEach(async ({ preview }) => {
   await preview.openTab('Foods');
 });
 
-test('a search after scrolling through several pages starts at its best match', async ({ page, preview }) => {
+test('a search after scrolling through several pages starts at its best match', async ({
+  page,
+  preview,
+}) => {
   await scrollToLaterPage(page);
   await preview.fillField('Search foods', 'cheese');
 

@@ -17,7 +17,7 @@ const CHOICE_ICONS = { all: 'grid-outline', ...CATEGORY_ICONS } as const;
 export function FoodCategoryField({ category, onChange }: FoodCategoryFieldProps): ReactNode {
   const { t } = useTranslation();
   const { pickChoice } = useDialogs();
-  const selectedValue = category ?? 'all';
+  const selectedValue: FoodCategory | 'all' = category ?? 'all';
 
   async function pickCategory(): Promise<void> {
     const choices = CHOICE_VALUES.map((value) => ({

@@ -48,7 +48,11 @@ export function FoodListEmptyState({ filter, onShowAll }: FoodListEmptyStateProp
       title={t(`foods.empty.${reason}.title`)}
       message={t(`foods.empty.${reason}.message`)}
     >
-      <Button label={t(`foods.empty.${reason}.action`)} size="compact" onPress={nextActions[reason]} />
+      <Button
+        label={t(`foods.empty.${reason}.action`)}
+        size="compact"
+        onPress={nextActions[reason]}
+      />
     </EmptyState>
   );
 }

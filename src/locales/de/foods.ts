@@ -9,17 +9,32 @@ export const foods: typeof en.foods = {
   sections: { stored: 'Deine Lebensmittel', builtin: 'Basis-Lebensmittel' },
   deleted: '{{name}} gelöscht',
   empty: {
-noMatch: {
-title: 'Nichts gefunden', message: 'Prüfe die Schreibweise oder leg es selbst an.', action: 'Lebensmittel anlegen' },
-noMatchInGroup: {
-title: 'Kein Treffer mit diesem Filter', message: 'Vielleicht steht es unter einem anderen.', action: 'Überall suchen' },
-own: {
-title: 'Noch nichts angelegt', message: 'Gib die Nährwerte einmal ein und nutze sie immer wieder.', action: 'Lebensmittel anlegen' },
-recipes: {
-title: 'Noch keine Rezepte', message: 'Stell Zutaten einmal zusammen und trag sie portionsweise ein.', action: 'Rezept anlegen' },
-online: {
-title: 'Noch keine Online-Produkte', message: 'Was du aus Open Food Facts nutzt, bleibt hier, auch offline.', action: 'Produkt scannen' },
-},
+    noMatch: {
+      title: 'Nichts gefunden',
+      message: 'Prüfe die Schreibweise oder leg es selbst an.',
+      action: 'Lebensmittel anlegen',
+    },
+    noMatchInGroup: {
+      title: 'Kein Treffer mit diesem Filter',
+      message: 'Vielleicht steht es unter einem anderen.',
+      action: 'Überall suchen',
+    },
+    own: {
+      title: 'Noch nichts angelegt',
+      message: 'Gib die Nährwerte einmal ein und nutze sie immer wieder.',
+      action: 'Lebensmittel anlegen',
+    },
+    recipes: {
+      title: 'Noch keine Rezepte',
+      message: 'Stell Zutaten einmal zusammen und trag sie portionsweise ein.',
+      action: 'Rezept anlegen',
+    },
+    online: {
+      title: 'Noch keine Online-Produkte',
+      message: 'Was du aus Open Food Facts nutzt, bleibt hier, auch offline.',
+      action: 'Produkt scannen',
+    },
+  },
   category: 'Kategorie',
   categories: {
     all: 'Alle Kategorien',

@@ -7,17 +7,32 @@ export const foods = {
   sections: { stored: 'Your foods', builtin: 'Common foods' },
   deleted: '{{name}} deleted',
   empty: {
-noMatch: {
-title: 'No food found', message: 'Check the spelling, or create it yourself.', action: 'Create food' },
-noMatchInGroup: {
-title: 'No match with this filter', message: 'It may be listed under another one.', action: 'Search all foods' },
-own: {
-title: 'No foods of your own yet', message: 'Copy a label once and log it any time.', action: 'Create food' },
-recipes: {
-title: 'No recipes yet', message: 'Combine ingredients once and log them by the portion.', action: 'Create recipe' },
-online: {
-title: 'No online foods yet', message: 'Products you use from Open Food Facts stay here, even offline.', action: 'Scan a product' },
-},
+    noMatch: {
+      title: 'No food found',
+      message: 'Check the spelling, or create it yourself.',
+      action: 'Create food',
+    },
+    noMatchInGroup: {
+      title: 'No match with this filter',
+      message: 'It may be listed under another one.',
+      action: 'Search all foods',
+    },
+    own: {
+      title: 'No foods of your own yet',
+      message: 'Copy a label once and log it any time.',
+      action: 'Create food',
+    },
+    recipes: {
+      title: 'No recipes yet',
+      message: 'Combine ingredients once and log them by the portion.',
+      action: 'Create recipe',
+    },
+    online: {
+      title: 'No online foods yet',
+      message: 'Products you use from Open Food Facts stay here, even offline.',
+      action: 'Scan a product',
+    },
+  },
   category: 'Category',
   categories: {
     all: 'All categories',

@@ -37,7 +37,14 @@ export function FoodsScreen(): ReactNode {
   return (
     <TabScreen
       title={t('foods.title')}
-      action={<Button label={t('foods.create')} size="compact" variant="surface" onPress={openCreateMenu} />}
+      action={
+        <Button
+          label={t('foods.create')}
+          size="compact"
+          variant="surface"
+          onPress={openCreateMenu}
+        />
+      }
     >
       <View style={styles.controls}>
         <SearchField

@@ -8,7 +8,9 @@ import { listCatalogItems, type CatalogItem } from './catalog';
 import { loadCatalogRecords } from './catalogRecords';
 
 function listNamesWhere(predicate: (item: CatalogItem) => boolean) {
-  return listCatalogItems('en').filter(predicate).map(({ food }) => food.name);
+  return listCatalogItems('en')
+    .filter(predicate)
+    .map(({ food }) => food.name);
 }
 
 function listDuplicates(values: string[]) {
@@ -41,23 +43,38 @@ describe.each(LANGUAGES)('in language %s', (language) => {
     expect(listDuplicates(servings.map(({ foodId, label }) => `${foodId} ${label}`))).toEqual([]);
   });
 
-  test.each(['quark', 'topfen', 'skyr', 'kefir', 'greek', 'griechisch', 'pesto', 'oat milk', 'hafermilch'])(
-    'no food stands in for %s, which USDA SR24 lacks',
-    (word) => {
-      expect(names.filter((name) => normalizeSearchText(name).startsWith(word))).toEqual([]);
-    },
-  );
+  test.each([
+    'quark',
+    'topfen',
+    'skyr',
+    'kefir',
+    'greek',
+    'griechisch',
+    'pesto',
+    'oat milk',
+    'hafermilch',
+  ])('no food stands in for %s, which USDA SR24 lacks', (word) => {
+    expect(names.filter((name) => normalizeSearchText(name).startsWith(word))).toEqual([]);
+  });
 });
 
 test('the committed data holds the current label tables', () => {
   const labelTexts = FOOD_CATEGORIES.flatMap((category) =>
     readFoodLabels(category).map(({ usdaId, en, de, popularity, servings }) => [
-      `usda-${usdaId}`, { en, de }, category, popularity, servings.map(({ unit }) => unit),
+      `usda-${usdaId}`,
+      { en, de },
+      category,
+      popularity,
+      servings.map(({ unit }) => unit),
     ]),
   );
   const recordTexts = Object.entries(loadCatalogRecords()).map(
     ([foodId, [names, category, popularity, , , servings]]) => [
-      foodId, names, category, popularity, servings.map(([unit]) => unit),
+      foodId,
+      names,
+      category,
+      popularity,
+      servings.map(([unit]) => unit),
     ],
   );
 
@@ -65,7 +82,9 @@ test('the committed data holds the current label tables', () => {
 });
 
 test('every food has exactly one default serving', () => {
-  expect(listNamesWhere(({ food }) => food.servings.filter((serving) => serving.isDefault).length !== 1)).toEqual([]);
+  expect(
+    listNamesWhere(({ food }) => food.servings.filter((serving) => serving.isDefault).length !== 1),
+  ).toEqual([]);
 });
 
 test('no default serving exceeds 400 g or ml', () => {
@@ -75,17 +94,37 @@ test('no default serving exceeds 400 g or ml', () => {
 test('drinks are stored per 100 ml, except for their powders', () => {
   const drinkCategories = ['drinks', 'hotDrinks', 'alcohol'];
 
-  expect(listNamesWhere(({ food, category }) => drinkCategories.includes(category) && food.baseUnit !== 'ml')).toEqual(['Instant coffee powder', 'Instant cappuccino powder, sweetened', 'Drinking chocolate powder']);
+  expect(
+    listNamesWhere(
+      ({ food, category }) => drinkCategories.includes(category) && food.baseUnit !== 'ml',
+    ),
+  ).toEqual([
+    'Instant coffee powder',
+    'Instant cappuccino powder, sweetened',
+    'Drinking chocolate powder',
+  ]);
 });
 
 test('energy is within 25% or 25 kcal of the energy of the macros, with known exceptions', () => {
   const outliers = listNamesWhere(({ food, category }) => {
-    const macroKcal = 4 * (food.protein100 + food.carbs100) + 9 * food.fat100 + 2 * (food.fiber100 ?? 0);
-    return category !== 'alcohol' && Math.abs(macroKcal - food.kcal100) > Math.max(25, 0.25 * food.kcal100);
+    const macroKcal =
+      4 * (food.protein100 + food.carbs100) + 9 * food.fat100 + 2 * (food.fiber100 ?? 0);
+    return (
+      category !== 'alcohol' &&
+      Math.abs(macroKcal - food.kcal100) > Math.max(25, 0.25 * food.kcal100)
+    );
   });
 
   // Vanilla extract holds alcohol. USDA counts the others as only partly digestible.
-  expect(outliers).toEqual(['Oat bran', 'Wheat bran', 'Vanilla extract', 'Baking powder', 'Spirulina, dried', 'Chewing gum, sugar-free', 'Cocoa powder, unsweetened']);
+  expect(outliers).toEqual([
+    'Oat bran',
+    'Wheat bran',
+    'Vanilla extract',
+    'Baking powder',
+    'Spirulina, dried',
+    'Chewing gum, sugar-free',
+    'Cocoa powder, unsweetened',
+  ]);
 });
 
 test.each([

@@ -8,7 +8,16 @@ const ryeBread = getCatalogFood('Rye bread');
 
 test('a food is found by the id that holds its USDA id', () => {
   expect(findCatalogItem('usda-09040', 'de')?.food).toMatchObject({
-    source: 'builtin', name: 'Banane', baseUnit: 'g', kcal100: 89, protein100: 1.09, carbs100: 20.24, fat100: 0.33, sugar100: 12.23, fiber100: 2.6, salt100: 0.003,
+    source: 'builtin',
+    name: 'Banane',
+    baseUnit: 'g',
+    kcal100: 89,
+    protein100: 1.09,
+    carbs100: 20.24,
+    fat100: 0.33,
+    sugar100: 12.23,
+    fiber100: 2.6,
+    salt100: 0.003,
   });
 });
 
@@ -16,7 +25,10 @@ test.each([null, 'food-1', 'usda-00000', 'constructor'])('the id %s finds no foo
   expect(findCatalogItem(foodId, 'en')).toBeNull();
 });
 
-test.each([['usda-09040', 'fruit'], ['food-1', null]])('the category of %s is %s', (foodId, expected) => {
+test.each([
+  ['usda-09040', 'fruit'],
+  ['food-1', null],
+])('the category of %s is %s', (foodId, expected) => {
   expect(findFoodCategory(foodId)).toBe(expected);
 });
 
@@ -39,7 +51,11 @@ test('an own food is not translated', () => {
 test('an entry of a built-in food gets translated labels and keeps its numbers', () => {
   const entry = buildFoodEntry(ryeBread);
 
-  expect(localizeEntry(entry, 'de')).toEqual({ ...entry, label: 'Roggenmischbrot', servingLabel: 'Scheibe' });
+  expect(localizeEntry(entry, 'de')).toEqual({
+    ...entry,
+    label: 'Roggenmischbrot',
+    servingLabel: 'Scheibe',
+  });
 });
 
 test('a slice of pizza is a "Stück" in German', () => {
@@ -59,12 +75,15 @@ test('the data is not loaded for an entry without a built-in food', () => {
   expect(loadData).not.toHaveBeenCalled();
 });
 
-test.each([['Scheibe', 'slice'], ['slice', 'slice'], ['stück', 'piece'], ['el', 'tbsp'], ['jar', null]])(
-  'the serving label %s is the unit %s',
-  (label, expected) => {
-    expect(findServingUnit(label)).toBe(expected);
-  },
-);
+test.each([
+  ['Scheibe', 'slice'],
+  ['slice', 'slice'],
+  ['stück', 'piece'],
+  ['el', 'tbsp'],
+  ['jar', null],
+])('the serving label %s is the unit %s', (label, expected) => {
+  expect(findServingUnit(label)).toBe(expected);
+});
 
 test.each([
   ['ROGGENMISCH', ['usda-18060']],

@@ -21,7 +21,11 @@ test('a logged food is marked as deleted, with a new updatedAt for merges', asyn
   await removeFood(store, food);
 
   const updatedAt = store.clock.getNow().toISOString();
-  expect(await findFoodById(store.database, food.id)).toEqual({ ...food, deleted: true, updatedAt });
+  expect(await findFoodById(store.database, food.id)).toEqual({
+    ...food,
+    deleted: true,
+    updatedAt,
+  });
 });
 
 test.each([

@@ -16,11 +16,14 @@ test.each([
   [0, ['Own A', 'Own B']],
   [2, ['Own C', 'Acorn squash, baked']],
   [4, ['Adzuki beans, cooked', 'Alaska pollock, cooked']],
-])('built-in foods follow the stored ones without a gap, at offset %d', async (offset, expected) => {
-  const foods = await readPage(ownFoods, {}, offset);
+])(
+  'built-in foods follow the stored ones without a gap, at offset %d',
+  async (offset, expected) => {
+    const foods = await readPage(ownFoods, {}, offset);
 
-  expect(foods.map((food) => food.name)).toEqual(expected);
-});
+    expect(foods.map((food) => food.name)).toEqual(expected);
+  },
+);
 
 test('a group of stored foods ends without built-in foods', async () => {
   expect(await readPage(ownFoods, { group: 'own' }, 2)).toMatchObject([{ name: 'Own C' }]);
