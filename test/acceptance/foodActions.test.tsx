@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { listEntriesByDate } from '../../src/database/entryRepository';
 import { findFoodById } from '../../src/database/foodRepository';
 import { buildFood, buildFoodEntry, TODAY, YESTERDAY } from '../builders';
+import { isWriteStatement } from '../fakes/sqlConnection';
 import {
   fillField,
   fillFields,
@@ -139,7 +140,7 @@ describe('"Delete"', () => {
 
   test('keeps the food and shows an error if the write fails', async () => {
     const { connection } = await renderFoodsTab({ foods: [bread] });
-    await connection.executeStatement('PRAGMA query_only = ON', []);
+    connection.shouldFail = isWriteStatement;
     await selectFoodAction('House bread', 'Delete');
 
     expect(screen.getByText('Couldn’t save. Nothing was changed. Try again.')).toBeOnTheScreen();
