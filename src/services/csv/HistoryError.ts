@@ -8,7 +8,7 @@ const MESSAGES = {
   damagedArchive: 'The ZIP archive cannot be extracted',
 } as const;
 
-export type HistoryErrorCode = keyof typeof MESSAGES;
+type HistoryErrorCode = keyof typeof MESSAGES;
 
 interface ErrorLocation {
   fileName: string;

@@ -1,9 +1,10 @@
 import { readRecords } from './csvRecords';
 import { findColumns, type Column, type Columns, type Field } from './headerNames';
-import { findLayout, OPEN_SCALE_1, type Layout } from './layouts';
+import { findLayout, isDiaryLayout, OPEN_SCALE_1, type Layout } from './layouts';
 import { normalizeKeyword } from './textCells';
 import { findUnit, type CellUnit } from './unitNames';
 
+const LEADING_DIGIT_PATTERN = /^ *\d/;
 const LIBRA_COMMENT_PATTERN = /^#\s*(version|units)\s*:(.*)/i;
 
 /** A header and what it implies. Concatenated exports give a file several tables. */
@@ -44,20 +45,23 @@ function createTable(
 }
 
 function createRow(table: Table, record: readonly string[], line: number): Row {
+  const { columnCount, columnEntries, layout } = table;
   const cells: Row['cells'] = {};
-  const { columnCount } = table;
-  let fitsHeader = record.length <= columnCount || !record.slice(columnCount).join('').trim();
-  table.columnEntries.forEach(([field, column]) => {
+  let lacksCell = false;
+  columnEntries.forEach(([field, column]) => {
     const cell = record[column.index];
-    if (cell === undefined) fitsHeader = false;
+    if (cell === undefined) lacksCell = true;
     else cells[field] = cell.trim();
   });
-  return { table, line, cells, fitsHeader: fitsHeader || table.layout.hasRaggedRows === true };
+  const hasExtraCell = record.length > columnCount && /\S/.test(record.slice(columnCount).join(''));
+  // Typed weight logs often omit their empty last cells.
+  const isMisaligned = hasExtraCell || (lacksCell && isDiaryLayout(layout));
+  return { table, line, cells, fitsHeader: !isMisaligned || layout.allowsExtraCells === true };
 }
 
-/** Spares most records the header search: a date has a digit, and a comment starts with `#`. */
-function hasDateCell(record: readonly string[], table: Table): boolean {
-  return /^[^#\d]*\d/.test(record[table.columns.date?.index ?? 0] ?? '');
+/** No header name, unit or comment starts with a digit, so such a record needs no further test. */
+function hasNumericCell(record: readonly string[]): boolean {
+  return record.some((cell) => LEADING_DIGIT_PATTERN.test(cell));
 }
 
 function isUnitRecord(record: readonly string[]): boolean {
@@ -93,7 +97,7 @@ export function readCsvFile(text: string, fileName: string): CsvFile {
   }
 
   const delimiter = readRecords(text, fileName, (record, line) => {
-    const isDataRecord = (table && hasDateCell(record, table)) || !consumeMetadata(record);
+    const isDataRecord = (table && hasNumericCell(record)) || !consumeMetadata(record);
     if (table && isDataRecord) rows.push(createRow(table, record, line));
   });
   return { fileName, delimiter, rows };

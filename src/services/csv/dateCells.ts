@@ -20,7 +20,7 @@ const MONTH_PREFIXES = 'jan feb mar|mrz|mae apr may|mai jun jul aug sep oct|okt 
 
 const WEEKDAY_PATTERN = /^(mo|tu|we|th|fr|sa|su|di|mi|do|so)[a-z]*[., ]+/;
 const TIME_PATTERN =
-  /(?:^|t|,? (?:at |um )?)(\d\d?):(\d\d)(?::(\d\d(?:\.\d+)?))? ?(?:([ap])\.?m\.?|uhr)? ?(z|(?:utc|gmt)?(?:[+-]\d\d?(?::?\d\d)?)?)$/;
+  /(?:^|t|,? (?:at |um )?)([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?|uhr)? ?(z|(?:utc|gmt)?(?:[+-]\d\d?(?::?\d\d)?)?)$/;
 const UTC_PATTERN = /^(z|utc|gmt|(utc|gmt)?[+-][0:]+)$/;
 const SERIAL_NUMBER_PATTERN = /^[2-6]\d{4}([.,]\d+)?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?|[a-z]+)[-/.](\d\d?)$/;
@@ -37,7 +37,7 @@ export interface LocalDateTime {
 }
 
 /** The reading of a date cell under each order, or null where that gives no valid date. */
-export type DateReadings = Record<DateOrder, LocalDateTime | null>;
+type DateReadings = Record<DateOrder, LocalDateTime | null>;
 
 function buildDate(year = '', month = '', day = ''): LocalDate | null {
   const monthNumber =

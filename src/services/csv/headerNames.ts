@@ -3,37 +3,71 @@ import { findUnit, type CellUnit } from './unitNames';
 
 /** The header names of each field, in normal form and without a unit. An earlier name wins. */
 const HEADER_NAMES = {
-  date: 'date|datum|datetime|date time|fecha|data|dato|дата|日付|日期|timestamp|day|tag|time|zeit',
-  time: 'time|uhrzeit|zeit',
-  deleted: 'deleted',
+  date: [
+    'date',
+    'datum',
+    'datetime',
+    'date time',
+    'fecha',
+    'data',
+    'dato',
+    'дата',
+    '日付',
+    '日期',
+    'timestamp',
+    'day',
+    'tag',
+    'time',
+    'zeit',
+  ],
+  time: ['time', 'uhrzeit', 'zeit'],
+  deleted: ['deleted'],
 
-  meal: 'meal|mahlzeit',
-  group: 'group',
-  type: 'type',
-  food: 'food name|food|lebensmittel',
-  name: 'name|label|description|item|bezeichnung',
-  kcal: 'calories|kalorien|kcal|energy|energie|kilojoules|kj',
-  protein: 'protein|proteins|eiweiss',
-  carbs: 'carbohydrates|carbohydrate|carbs|kohlenhydrate',
-  fat: 'fat|total fat|fett',
-  sugar: 'sugar|sugars|zucker',
-  fiber: 'fiber|fibre|ballaststoffe',
-  salt: 'salt|salz',
-  sodium: 'sodium|natrium',
+  meal: ['meal', 'mahlzeit'],
+  group: ['group'],
+  type: ['type'],
+  food: ['food name', 'food', 'lebensmittel'],
+  name: ['name', 'label', 'description', 'item', 'bezeichnung'],
+  kcal: ['calories', 'kalorien', 'kcal', 'energy', 'energie', 'kilojoules', 'kj'],
+  protein: ['protein', 'proteins', 'eiweiss'],
+  carbs: ['carbohydrates', 'carbohydrate', 'carbs', 'kohlenhydrate'],
+  fat: ['fat', 'total fat', 'fett'],
+  sugar: ['sugar', 'sugars', 'zucker'],
+  fiber: ['fiber', 'fibre', 'ballaststoffe'],
+  salt: ['salt', 'salz'],
+  sodium: ['sodium', 'natrium'],
 
-  weight: 'weight|body weight|bodyweight|gewicht|korpergewicht|poids|peso|vikt|vægt|waga|вес|体重',
-  metric: 'metric',
-  amount: 'amount',
-  unit: 'unit|units|weight unit|einheit',
+  weight: [
+    'weight',
+    'body weight',
+    'bodyweight',
+    'scale weight',
+    'morning weight',
+    'gewicht',
+    'korpergewicht',
+    'poids',
+    'peso',
+    'vikt',
+    'vægt',
+    'waga',
+    'вес',
+    '体重',
+    'kg',
+    'lb',
+    'lbs',
+  ],
+  metric: ['metric'],
+  amount: ['amount'],
+  unit: ['unit', 'units', 'weight unit', 'einheit'],
 
   // These only tell layouts apart.
-  quantity: 'quantity',
-  icon: 'icon',
-  lastUpdated: 'last updated',
-  dateTime: 'datetime',
-  biceps: 'biceps',
-  weightTrend: 'weight trend',
-  workout: 'exercise name|exercise calories|sets|reps|reps per set|wiederholungen',
+  quantity: ['quantity'],
+  icon: ['icon'],
+  lastUpdated: ['last updated'],
+  dateTime: ['datetime', 'date time'],
+  biceps: ['biceps'],
+  weightTrend: ['weight trend'],
+  workout: ['exercise name', 'sets', 'reps', 'reps per set', 'wiederholungen'],
 };
 
 export type Field = keyof typeof HEADER_NAMES;
@@ -71,9 +105,12 @@ function parseHeader(cell: string, index: number): Header {
 }
 
 function findColumn(headers: readonly Header[], field: Field): Column | undefined {
-  const names = HEADER_NAMES[field].split('|');
-  const [exactMatch] = names.flatMap((name) => headers.filter((header) => header.name === name));
-  if (exactMatch || !FIELDS_WITH_REMARK.includes(field)) return exactMatch;
+  const names = HEADER_NAMES[field];
+  const matches = headers
+    .filter((header) => names.includes(header.name))
+    .sort((first, second) => names.indexOf(first.name) - names.indexOf(second.name));
+  const match = matches.find((header) => header.unit !== 'unsupported') ?? matches[0];
+  if (match || !FIELDS_WITH_REMARK.includes(field)) return match;
   return headers.find((header) => names.includes(header.baseName));
 }
 

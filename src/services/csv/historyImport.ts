@@ -1,5 +1,6 @@
 import { deleteEntries } from '../../database/entryRepository';
 import type { Database } from '../../database/tables';
+import { entrySchema, weightSchema } from '../../domain/schemas';
 import type { JournalEntry, LocalDate } from '../../domain/types';
 import { writeRecords } from '../backup/journalWrites';
 import { ignoreProgress, type ProgressListener } from '../backup/progress';
@@ -44,6 +45,14 @@ function buildNewEntries(store: Store, { newEntries, newTotalIds }: ImportPlan):
   });
 }
 
+/** Values repeat throughout a diary, so each distinct value of a field is validated once. */
+function validateEntries(entries: readonly JournalEntry[]): void {
+  for (const field of entrySchema.keyof().options) {
+    const values = new Set(entries.map((entry) => entry[field]));
+    values.forEach((value) => entrySchema.shape[field].parse(value));
+  }
+}
+
 /** Returns what `importHistory` would change, without writing. */
 export async function previewHistoryImport(
   database: Database,
@@ -65,11 +74,10 @@ export function importHistory(
       ...plan.replacedTotals.map((total) => ({ ...total, updatedAt })),
       ...buildNewEntries(store, plan),
     ];
-    const weights = plan.newWeights.map((weight) => ({
-      ...weight,
-      id: store.generateId(),
-      updatedAt,
-    }));
+    validateEntries(entries);
+    const weights = plan.newWeights.map((weight) =>
+      weightSchema.parse({ ...weight, id: store.generateId(), updatedAt }),
+    );
     await deleteEntries(database, plan.obsoleteTotalIds);
     const records = { entries, weights, foods: [], servings: [], targetSets: [] };
     await writeRecords(database, records, onProgress);

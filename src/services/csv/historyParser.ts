@@ -9,6 +9,7 @@ import {
   type SkippedRow,
   type SkipReason,
 } from './history';
+import { isDiaryLayout } from './layouts';
 import { createWeightReader, selectLastPerDate, type WeightMeasurement } from './weightReader';
 
 const DELETED_PATTERN = /^(1([.,]0+)?|true|wahr|yes)$/i;
@@ -33,8 +34,7 @@ export function parseHistoryCsv(
     if (DELETED_PATTERN.test(row.cells.deleted ?? '')) return 'deleted';
     const dateTime = readDate(row);
     if (!dateTime) return 'invalidDate';
-    const { content } = row.table.layout;
-    const isDiary = content === 'foods' || content === 'mealTotals';
+    const isDiary = isDiaryLayout(row.table.layout);
     return isDiary ? readEntry(row, dateTime.date) : readWeight(row, dateTime);
   }
 

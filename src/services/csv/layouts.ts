@@ -10,8 +10,8 @@ export interface Layout {
   /** A separator before three digits of a kcal value is always digit grouping. */
   hasGroupedKcal?: boolean;
   hasExerciseRows?: boolean;
-  /** Rows may have more or fewer cells than the header. */
-  hasRaggedRows?: boolean;
+  /** Rows may have more cells than the header, as unquoted notes cause. */
+  allowsExtraCells?: boolean;
 }
 
 const LOSE_IT_FOODS = {
@@ -39,7 +39,7 @@ const LAYOUTS: Record<string, Layout> = {
     requiredFields: ['weight', 'dateTime', 'biceps'],
     weightUnit: 'kg',
   },
-  libra: { content: 'weights', requiredFields: ['weight', 'weightTrend'], hasRaggedRows: true },
+  libra: { content: 'weights', requiredFields: ['weight', 'weightTrend'], allowsExtraCells: true },
   otherWeights: { content: 'weights', requiredFields: ['weight'] },
 };
 
@@ -47,8 +47,12 @@ const LAYOUTS: Record<string, Layout> = {
 export const OPEN_SCALE_1 = {
   filePattern: /^\s*\d\d\.\d\d\.\d{4} \d\d:\d\d,\d+\.\d/,
   headerCells: ['date', 'weight'],
-  layout: { content: 'weights', requiredFields: [], weightUnit: 'kg', hasRaggedRows: true },
+  layout: { content: 'weights', requiredFields: [], weightUnit: 'kg', allowsExtraCells: true },
 } as const;
+
+export function isDiaryLayout({ content }: Layout): boolean {
+  return content === 'foods' || content === 'mealTotals';
+}
 
 export function findLayout(columns: Columns): Layout | undefined {
   // A training log holds burned calories and lifted weights.

@@ -42,7 +42,7 @@ export function parseNumberCell(cell: string): NumberCell | SkipReason {
   return unitName && !unit ? 'invalidNumber' : { readings, unit };
 }
 
-/** Returns the decimal mark that `cell` proves: `12.5` and `1.020,5` do, `12` and `1,020` do not. */
+/** `12.5` and `1.020,5` prove a decimal mark; `12` and `1,020` do not. */
 export function findProvenDecimalMark({ readings }: NumberCell): DecimalMark | undefined {
   if (readings[','] === null) return '.';
   return readings['.'] === null ? ',' : undefined;

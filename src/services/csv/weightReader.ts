@@ -19,7 +19,7 @@ type WeightReader = (row: Row, dateTime: LocalDateTime) => WeightMeasurement | S
 export function createWeightReader({ fileName }: CsvFile, options: HistoryOptions): WeightReader {
   // A metric is named like a column: `Weight` or `Weight (Withings)`.
   const readMetric = memoizeByKey((cell: string) => findColumns([cell]));
-  const readUnit = memoizeByKey((cell: string) => findUnit(cell) ?? 'unsupported');
+  const readUnit = memoizeByKey((cell: string) => findUnit(cell) ?? null);
   const readTime = memoizeByKey(parseTimeCell);
 
   return ({ cells, table, line }, { date, secondOfDay }) => {
@@ -33,7 +33,7 @@ export function createWeightReader({ fileName }: CsvFile, options: HistoryOption
     const [value] = listReadings(cell);
     if (!value) return 'missingValue';
 
-    const rowUnit = cell.unit ?? (cells.unit ? readUnit(cells.unit) : undefined);
+    const rowUnit = cell.unit ?? readUnit(cells.unit ?? '');
     const tableUnit = column.unit ?? table.commentUnit ?? table.layout.weightUnit;
     const unit = rowUnit ?? tableUnit ?? options.weightUnit;
     if (!unit) throw new HistoryError('weightUnitRequired', { fileName, line, value: text });
