@@ -1,5 +1,6 @@
 import type { FoodWithServings, Language } from '../../domain/types';
 import { FoodIndex, type FoodDocument } from '../search/FoodIndex';
+import { compareHits } from '../search/ranking';
 import { findCatalogItem, listCatalogItems, type CatalogItem } from './catalog';
 
 const indexesByLanguage: Partial<Record<Language, FoodIndex>> = {};
@@ -19,5 +20,6 @@ export function searchCatalog(query: string, language: Language): FoodWithServin
   indexesByLanguage[language] ??= buildCatalogIndex(language);
   return indexesByLanguage[language]
     .listHits(query)
+    .sort(compareHits)
     .flatMap(({ foodId }) => findCatalogItem(foodId, language)?.food ?? []);
 }

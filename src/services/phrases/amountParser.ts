@@ -1,3 +1,4 @@
+import { findServingUnit, type ServingUnit } from '../catalog/servingUnits';
 import { findMeasureUnit, MEASURE_UNIT_SOURCE } from './measureUnits';
 import { NUMBER_WORD_SOURCE, NUMERAL_SOURCE, parseQuantity } from './quantityParser';
 import { findTypedServingUnit } from './servingWords';
@@ -10,6 +11,21 @@ export interface TypedAmount {
   unitText: string | null;
   foodText: string;
 }
+
+/** Unlike "egg" or "pizza", these units rarely start a food's name. */
+const CONTAINER_UNITS: ServingUnit[] = [
+  'cup',
+  'glass',
+  'slice',
+  'piece',
+  'tbsp',
+  'tsp',
+  'can',
+  'bottle',
+  'pot',
+  'bowl',
+  'handful',
+];
 
 const QUANTITY = `(${NUMERAL_SOURCE}|(?:${NUMBER_WORD_SOURCE})(?= ))`;
 const OPTIONAL_OF = '(?:of (?:an? )?)?';
@@ -52,6 +68,13 @@ function listLeadingReadings(text: string): TypedAmount[] {
   return findTypedServingUnit(unitText) ? [unitReading, countReading] : [countReading, unitReading];
 }
 
+/** "glass of milk" is one glass. */
+function listUnitOnlyReadings(text: string): TypedAmount[] {
+  const [, unitText = '', foodText] = LEADING_WORD_PATTERN.exec(text) ?? [];
+  const unit = findServingUnit(unitText);
+  return unit && CONTAINER_UNITS.includes(unit) ? [createReading('1', unitText, foodText)] : [];
+}
+
 /** A number after the food needs a known unit, because "Flour 405" is a name. */
 function listTrailingReadings(text: string): TypedAmount[] {
   const countMatch = TRAILING_COUNT_PATTERN.exec(text);
@@ -63,5 +86,9 @@ function listTrailingReadings(text: string): TypedAmount[] {
 
 /** Lists the readings of `text`, the most likely first. Its words are separated by single spaces. */
 export function listAmountReadings(text: string): TypedAmount[] {
-  return [...listLeadingReadings(text), ...listTrailingReadings(text)];
+  return [
+    ...listLeadingReadings(text),
+    ...listTrailingReadings(text),
+    ...listUnitOnlyReadings(text),
+  ];
 }

@@ -4,8 +4,8 @@ import { isFoodIncomplete } from '../../domain/foods';
 import { sumNutrients } from '../../domain/nutrients';
 import type { FoodWithServings, Language, Portion } from '../../domain/types';
 import type { FoodPortion } from '../journal/entryWrites';
-import type { SearchHit } from '../search/FoodIndex';
 import { readFoodOptions, type FoodOption } from '../search/foodSections';
+import type { SearchHit } from '../search/indexTypes';
 import { findMeasureUnit } from './measureUnits';
 import type { PhrasePart } from './phraseParser';
 import { getImplicitPortion, resolveTypedAmount } from './typedPortion';
@@ -19,21 +19,29 @@ export interface PhraseItem extends Pick<PhrasePart, 'text' | 'amount' | 'foodTe
 }
 
 const MAX_CANDIDATE_COUNT = 3;
+const MIN_CORRECTED_POPULARITY = 2;
+
+/** An unknown word that resembles a rare name is more likely a food that the catalog lacks. */
+function isReliableCatalogHit({ accuracy, name }: SearchHit): boolean {
+  return accuracy === 'corrected'
+    ? name.popularity >= MIN_CORRECTED_POPULARITY
+    : accuracy === 'exact';
+}
 
 /**
- * Lists the foods with the typed name, the user's own first. Without one, it takes a variety of
- * it ("Rye bread" for "bread") that the user has stored, or the only built-in variety. So "butter"
- * never becomes "Peanut butter", "ham" never "Hamburger", and "juice" stays unmatched.
+ * Lists the foods with the typed name, the user's own first. Without one, it takes a variety that
+ * the user has stored ("Magerquark" for "Quark"), or the only built-in food that several words
+ * describe ("2% milk"). So "butter" never becomes "Peanut butter", and "juice" stays unmatched.
  */
-function listCandidates({ storedHits, catalogHits }: PhrasePart): SearchHit[] {
-  const hits = storedHits.concat(catalogHits);
-  if (hits[0]?.accuracy === 'partial') return [];
-  const completeHits = hits.filter((hit) => hit.match.isComplete);
+function listCandidates(part: PhrasePart): SearchHit[] {
+  const storedHits = part.storedHits.filter((hit) => hit.accuracy !== 'partial');
+  const catalogHits = part.catalogHits.filter(isReliableCatalogHit);
+  const completeHits = storedHits.concat(catalogHits).filter((hit) => hit.isComplete);
   if (completeHits.length > 0) return completeHits.slice(0, MAX_CANDIDATE_COUNT);
-  const storedVariety = storedHits.find((hit) => hit.match.matchesHead);
+  const storedVariety = storedHits.find((hit) => hit.matchesHead);
   if (storedVariety) return [storedVariety];
-  const varieties = catalogHits.filter((hit) => hit.match.matchesHead);
-  return varieties.length === 1 ? varieties : [];
+  const varieties = catalogHits.filter((hit) => hit.matchesHead);
+  return varieties.length === 1 && part.foodText.includes(' ') ? varieties : [];
 }
 
 export function isItemResolved(item: PhraseItem): item is PhraseItem & FoodPortion {

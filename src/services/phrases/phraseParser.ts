@@ -1,4 +1,4 @@
-import type { SearchHit } from '../search/FoodIndex';
+import type { SearchHit } from '../search/indexTypes';
 import type { LocalFoodIndex, LocalHits } from '../search/LocalFoodIndex';
 import { splitWords } from '../search/searchWords';
 import { listAmountReadings, type TypedAmount } from './amountParser';
@@ -12,61 +12,65 @@ export interface PhrasePart extends LocalHits {
 
 // A comma between two digits is a decimal mark, and the "and" of "one and a half" joins no foods.
 const SEPARATOR_PATTERN =
-  /((?:,? (?:and(?! a half)|und|with|mit|plus|&)(?: |$)| ?[;+] ?| ?,(?!\d) ?|(?<=[^\d ]),)+)/i;
+  /((?:,? (?:(?<!\bone )and|und|with|mit|plus|&)(?: |$)| ?[;+] ?| ?,(?!\d) ?|(?<=[^\d ]),)+)/i;
 
-function listHits(part: PhrasePart): SearchHit[] {
-  return part.storedHits.concat(part.catalogHits);
-}
-
-function hasHits(part: PhrasePart): boolean {
-  return part.storedHits.length + part.catalogHits.length > 0;
-}
-
-/** Lists the hits whose name has all words of the food text, connectors too, in the same order. */
-function listLiteralHits(part: PhrasePart): SearchHit[] {
-  const typedText = ` ${splitWords(part.foodText).join(' ')} `;
-  return listHits(part).filter(({ match }) =>
-    ` ${match.name.terms.map((term) => term.word).join(' ')} `.includes(typedText),
-  );
+function hasHit(part: PhrasePart, predicate: (hit: SearchHit) => boolean = () => true): boolean {
+  return part.storedHits.some(predicate) || part.catalogHits.some(predicate);
 }
 
 function hasCompleteHit(part: PhrasePart): boolean {
-  return listHits(part).some((hit) => hit.match.isComplete && hit.accuracy !== 'partial');
+  return hasHit(part, (hit) => hit.isComplete && hit.accuracy !== 'partial');
+}
+
+/** Selects the first reading that names a food, else the first that finds any. */
+function parseAmountPart(text: string, foodIndex: LocalFoodIndex): PhrasePart | undefined {
+  const parts: PhrasePart[] = [];
+  for (const amount of listAmountReadings(text)) {
+    const { foodText } = amount;
+    const part = { text, amount, foodText, ...foodIndex.findHits(foodText) };
+    if (hasCompleteHit(part)) return part;
+    parts.push(part);
+  }
+  return parts.find((part) => hasHit(part)) ?? parts[0];
 }
 
 /** Reads `text` as one food with an optional amount. */
 export function parsePart(text: string, foodIndex: LocalFoodIndex): PhrasePart {
-  const namePart = { text, amount: null, foodText: text, ...foodIndex.findHits(text) };
-  const amountParts = listAmountReadings(text).map((amount) => ({
-    text,
-    amount,
-    foodText: amount.foodText,
-    ...foodIndex.findHits(amount.foodText),
-  }));
-  const amountPart =
-    amountParts.find(hasCompleteHit) ?? amountParts.find(hasHits) ?? amountParts[0];
-  if (!amountPart) return namePart;
-  // The number belongs to the name in "7 grain bread".
-  const literalHits = listLiteralHits(namePart);
-  const isName = hasCompleteHit(amountPart)
-    ? literalHits.some((hit) => hit.match.isComplete)
-    : literalHits.length > 0;
-  return isName ? namePart : amountPart;
+  const amountPart = parseAmountPart(text, foodIndex);
+  if (amountPart) {
+    // In "7 grain bread", the number belongs to a name.
+    const isName = foodIndex
+      .listLiteralMatches(text)
+      .some((match) => match.isComplete || !hasCompleteHit(amountPart));
+    if (!isName) return amountPart;
+  }
+  return { text, amount: null, foodText: text, ...foodIndex.findHits(text) };
 }
 
-/** True if the separator before `nextPart` is inside the description of one food. */
-function isSingleFood(joinedPart: PhrasePart, nextPart: PhrasePart, separator: string): boolean {
-  if (!hasHits(joinedPart)) return false;
-  // "oats, 30 g"
-  if (nextPart.amount) return nextPart.foodText === '';
-  // "Rice, cooked"
-  if (!listHits(nextPart).some(({ match }) => match.isComplete || match.matchesHead)) return true;
-  // "mac and cheese" and "Yogurt, strawberry" are names, but "banana, bread" is not "Banana bread".
-  return listLiteralHits(joinedPart).some(
-    ({ match }) =>
-      match.isComplete &&
-      (splitWords(separator).length > 0 || match.name.text.includes(separator.trim())),
-  );
+/** Returns both parts as one if `separator` is inside the description of a single food. */
+function joinParts(
+  firstPart: PhrasePart,
+  separator: string,
+  secondPart: PhrasePart,
+  foodIndex: LocalFoodIndex,
+): PhrasePart | null {
+  const text = firstPart.text + separator + secondPart.text;
+  if (secondPart.amount) {
+    // "oats, 30 g"
+    return !firstPart.amount && secondPart.foodText === '' ? parsePart(text, foodIndex) : null;
+  }
+  const foodText = firstPart.foodText + separator + secondPart.text;
+  if (hasHit(secondPart, (hit) => hit.isComplete || hit.matchesHead)) {
+    // "mac and cheese" is a name, but "banana, bread" is not "Banana bread".
+    const isConnector = splitWords(separator).length > 0;
+    const isName = foodIndex
+      .listLiteralMatches(foodText)
+      .some((match) => match.isComplete && (isConnector || match.text.includes(separator)));
+    if (!isName) return null;
+  }
+  // The second part may also only qualify the first: "Rice, cooked".
+  const joinedPart = { ...firstPart, text, foodText, ...foodIndex.findHits(foodText) };
+  return hasHit(joinedPart) ? joinedPart : null;
 }
 
 /** Divides single-spaced `text` into one part per food. The result has at least one part. */
@@ -78,18 +82,12 @@ export function parsePhrase(text: string, foodIndex: LocalFoodIndex): PhrasePart
     const segment = tokens[index];
     if (!segment) continue;
     const part = parsePart(segment, foodIndex);
-    const previousPart = parts.at(-1);
-    const separator = tokens[index - 1] ?? '';
-    const joinedPart =
-      previousPart && parsePart(previousPart.text + separator + segment, foodIndex);
-    const keepsFoodText = previousPart && joinedPart?.foodText.includes(previousPart.foodText);
-    if (joinedPart && keepsFoodText && isSingleFood(joinedPart, part, separator)) {
-      parts[parts.length - 1] = joinedPart;
-    } else {
-      parts.push(part);
-    }
+    const lastPart = parts.at(-1);
+    const joinedPart = lastPart && joinParts(lastPart, tokens[index - 1] ?? '', part, foodIndex);
+    if (joinedPart) parts[parts.length - 1] = joinedPart;
+    else parts.push(part);
   }
   // Without any food or amount, the text is one unknown name, such as "Ben & Jerry's".
-  const isRecognized = parts.length === 1 || parts.some((part) => part.amount || hasHits(part));
+  const isRecognized = parts.length === 1 || parts.some((part) => part.amount || hasHit(part));
   return isRecognized ? parts : [parsePart(text, foodIndex)];
 }

@@ -1,9 +1,10 @@
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import type { Language } from '../../domain/types';
-import { indexName, matchName, type IndexedName, type NameMatch } from './ranking';
-import { isConnectorWord, splitWords } from './searchWords';
+import type { IndexedName, LiteralMatch, SearchHit, Term, WordMatches } from './indexTypes';
+import { scoreFoods } from './ranking';
+import { isConnectorWord, isNumericWord, splitWords } from './searchWords';
 import { listSimilarQueries } from './similarQueries';
-import { Vocabulary, type WordMatches } from './Vocabulary';
+import { Vocabulary } from './Vocabulary';
 
 export interface FoodDocument {
   foodId: string;
@@ -13,28 +14,11 @@ export interface FoodDocument {
   popularity: number;
 }
 
-/** A `corrected` hit needs a spelling correction; a `partial` one ignores a word of the query. */
-type HitAccuracy = 'exact' | 'corrected' | 'partial';
-
-export interface SearchHit {
-  foodId: string;
-  score: number;
-  /** The match of the food's best name. */
-  match: NameMatch;
-  accuracy: HitAccuracy;
-}
-
-interface IndexedFood extends Omit<FoodDocument, 'names'> {
-  names: IndexedName[];
-}
-
-const POPULARITY_WEIGHT = 0.45;
-// A row shows only the name, so part of a synonym is a weak reason: "Erdäpfel" for "Apfel".
-const SYNONYM_PENALTIES = { complete: 0.3, partial: 0.9 };
+type NameTerms = Pick<IndexedName, 'terms' | 'mainTerms' | 'headTerm'>;
 
 /** An inverted index of food names that is updated one food at a time. */
 export class FoodIndex {
-  private readonly foodsById = new Map<string, IndexedFood>();
+  private readonly namesByFoodId = new Map<string, IndexedName[]>();
   private readonly vocabulary: Vocabulary;
 
   constructor(private readonly language: Language) {
@@ -43,19 +27,23 @@ export class FoodIndex {
 
   upsertFood({ foodId, names, popularity }: FoodDocument): void {
     this.removeFood(foodId);
-    const indexedNames = names.map((text) => indexName(text, this.vocabulary));
-    for (const { terms } of indexedNames) terms.forEach((term) => term.foodIds.add(foodId));
-    this.foodsById.set(foodId, { foodId, popularity, names: indexedNames });
+    const indexedNames = names.map((text, index) => {
+      const { terms, mainTerms, headTerm } = this.parseName(text);
+      const name = { foodId, popularity, isSynonym: index > 0, text, terms, mainTerms, headTerm };
+      terms.forEach((term) => term.names.add(name));
+      return name;
+    });
+    this.namesByFoodId.set(foodId, indexedNames);
   }
 
   removeFood(foodId: string): void {
-    for (const { terms } of this.foodsById.get(foodId)?.names ?? []) {
-      terms.forEach((term) => term.foodIds.delete(foodId));
+    for (const name of this.namesByFoodId.get(foodId) ?? []) {
+      name.terms.forEach((term) => term.names.delete(name));
     }
-    this.foodsById.delete(foodId);
+    this.namesByFoodId.delete(foodId);
   }
 
-  /** Lists the foods that match `query`, best first. */
+  /** Lists the foods that match `query`, in no particular order. */
   listHits(query: string): SearchHit[] {
     if (query.length > MAX_TEXT_LENGTHS.searchQuery) return [];
     const allWords = [...new Set(splitWords(query))];
@@ -65,12 +53,44 @@ export class FoodIndex {
     if (hits.length > 0) return hits;
     for (const similarWords of listSimilarQueries(words, this.language)) {
       const similarHits = this.listHitsForWords(similarWords);
-      if (similarHits.length > 0)
-        return similarHits.map((hit) => ({ ...hit, accuracy: 'partial' }));
+      for (const hit of similarHits) hit.accuracy = 'partial';
+      if (similarHits.length > 0) return similarHits;
     }
     return [];
   }
 
+  /** Lists the names that contain the words of `text` unchanged, adjacent and in order. */
+  listLiteralMatches(text: string): LiteralMatch[] {
+    const terms = splitWords(text).map((word) => this.vocabulary.findTerm(word));
+    return [...(terms[0]?.names ?? [])]
+      .filter((name) =>
+        name.terms.some((_, startIndex) =>
+          terms.every((term, index) => term && term === name.terms[startIndex + index]),
+        ),
+      )
+      .map((name) => ({
+        text: name.text,
+        isComplete: name.mainTerms.every((term) => terms.includes(term)),
+      }));
+  }
+
+  /** The text after a comma or in parentheses only qualifies the food. */
+  private parseName(text: string): NameTerms {
+    const qualifierIndex = text.search(/, |\(|$/);
+    const leadingTerms = this.listTerms(text.slice(0, qualifierIndex));
+    const contentTerms = leadingTerms.filter(({ word }) => !isConnectorWord(word));
+    const mainTerms = [...new Set(contentTerms)].filter(({ word }) => !isNumericWord(word));
+    // "Macaroni and cheese" is not a variety of cheese.
+    const headTerm = contentTerms.length === leadingTerms.length ? mainTerms.at(-1) : undefined;
+    const terms = leadingTerms.concat(this.listTerms(text.slice(qualifierIndex)));
+    return { terms, mainTerms, headTerm };
+  }
+
+  private listTerms(text: string): Term[] {
+    return text === '' ? [] : splitWords(text).map((word) => this.vocabulary.getOrAddTerm(word));
+  }
+
+  /** Only a word that occurs in no name is split or corrected. */
   private listHitsForWords(words: readonly string[]): SearchHit[] {
     const knownWords: WordMatches[] = [];
     const unknownWords: string[] = [];
@@ -79,12 +99,12 @@ export class FoodIndex {
       if (matches.size > 0) knownWords.push(matches);
       else unknownWords.push(word);
     }
-    if (unknownWords.length === 0) return this.rankFoods(knownWords, 'exact');
+    if (unknownWords.length === 0) return scoreFoods(knownWords, 'exact');
 
     const compoundHits = this.listCompoundHits(knownWords, unknownWords);
-    if (compoundHits.some((hit) => hit.match.isComplete)) return compoundHits;
+    if (compoundHits.some((hit) => hit.isComplete)) return compoundHits;
     const correctedWords = unknownWords.map((word) => this.vocabulary.matchMisspelledWord(word));
-    const correctedHits = this.rankFoods([...knownWords, ...correctedWords], 'corrected');
+    const correctedHits = scoreFoods([...knownWords, ...correctedWords], 'corrected');
     return correctedHits.length > 0 ? correctedHits : compoundHits;
   }
 
@@ -94,51 +114,9 @@ export class FoodIndex {
     if (word === undefined || unknownWords.length > 1) return [];
     for (const parts of this.vocabulary.listCompoundSplits(word)) {
       const partMatches = parts.map((part) => this.vocabulary.matchWord(part));
-      const hits = this.rankFoods([...knownWords, ...partMatches], 'exact');
+      const hits = scoreFoods([...knownWords, ...partMatches], 'exact');
       if (hits.length > 0) return hits;
     }
     return [];
   }
-
-  private rankFoods(typedWords: WordMatches[], accuracy: HitAccuracy): SearchHit[] {
-    const hits: SearchHit[] = [];
-    for (const foodId of intersectFoodIds(typedWords)) {
-      const food = this.foodsById.get(foodId);
-      const hit = food && createHit(food, typedWords, accuracy);
-      if (hit) hits.push(hit);
-    }
-    return hits.sort((first, second) => second.score - first.score);
-  }
-}
-
-function intersectFoodIds(typedWords: readonly WordMatches[]): Set<string> {
-  let sharedIds: Set<string> | null = null;
-  for (const wordMatches of typedWords) {
-    const foodIds = new Set<string>();
-    for (const term of wordMatches.keys()) {
-      for (const foodId of term.foodIds) {
-        if (sharedIds === null || sharedIds.has(foodId)) foodIds.add(foodId);
-      }
-    }
-    sharedIds = foodIds;
-  }
-  return sharedIds ?? new Set();
-}
-
-function createHit(
-  { foodId, popularity, names }: IndexedFood,
-  typedWords: readonly WordMatches[],
-  accuracy: HitAccuracy,
-): SearchHit | null {
-  let bestHit: SearchHit | null = null;
-  for (const name of names) {
-    const match = matchName(name, typedWords);
-    const synonymPenalty = SYNONYM_PENALTIES[match.isComplete ? 'complete' : 'partial'];
-    const penalty = name === names[0] ? 0 : synonymPenalty;
-    const score = match.score + POPULARITY_WEIGHT * popularity - penalty;
-    if (!bestHit || score > bestHit.score) {
-      bestHit = { foodId, score, match, accuracy };
-    }
-  }
-  return bestHit;
 }

@@ -2,12 +2,16 @@ import type { FoodNameRow, FoodUsage } from '../../database/foodUsageRepository'
 import type { Language } from '../../domain/types';
 import { listCatalogItems } from '../catalog/catalog';
 import { toFoodDocument } from '../catalog/catalogSearch';
-import { FoodIndex, type SearchHit } from './FoodIndex';
+import { FoodIndex } from './FoodIndex';
+import type { LiteralMatch, SearchHit } from './indexTypes';
 import { processInSlices } from './processInSlices';
+import { compareHits } from './ranking';
 
 // Larger than the score difference between a complete name and a typed prefix.
 const HISTORY_BONUS = 4;
 const FREQUENCY_WEIGHT = 0.4;
+
+const MAX_CACHED_QUERY_COUNT = 200;
 
 /** Each list is sorted best first. */
 export interface LocalHits {
@@ -19,6 +23,7 @@ export interface LocalHits {
 /** Searches own, cached and built-in foods, and ranks them by the user's history. */
 export class LocalFoodIndex {
   private readonly index: FoodIndex;
+  private readonly hitsByQuery = new Map<string, LocalHits>();
   private hasCatalog = false;
   private storedFoods = new Map<string, FoodNameRow>();
   private usageWeights = new Map<string, number>();
@@ -33,18 +38,30 @@ export class LocalFoodIndex {
     this.hasCatalog = true;
     await this.indexStoredFoods(rows);
     this.usageWeights = new Map(usage.map(({ foodId, weight }) => [foodId, weight]));
+    this.hitsByQuery.clear();
   }
 
+  /** Caches its results, because each keystroke in a phrase repeats the earlier foods' queries. */
   findHits(query: string): LocalHits {
+    if (this.hitsByQuery.size >= MAX_CACHED_QUERY_COUNT) this.hitsByQuery.clear();
+    const hits = this.hitsByQuery.get(query) ?? this.rankHits(this.index.listHits(query));
+    this.hitsByQuery.set(query, hits);
+    return hits;
+  }
+
+  listLiteralMatches(text: string): LiteralMatch[] {
+    return this.index.listLiteralMatches(text);
+  }
+
+  private rankHits(hits: readonly SearchHit[]): LocalHits {
     const storedHits: SearchHit[] = [];
     const catalogHits: SearchHit[] = [];
-    for (const hit of this.index.listHits(query)) {
+    hits.forEach((hit) => {
       const storedFood = this.storedFoods.get(hit.foodId);
       if (storedFood) hit.score += this.getHistoryBonus(storedFood);
       (storedFood ? storedHits : catalogHits).push(hit);
-    }
-    storedHits.sort((first, second) => second.score - first.score);
-    return { storedHits, catalogHits };
+    });
+    return { storedHits: storedHits.sort(compareHits), catalogHits: catalogHits.sort(compareHits) };
   }
 
   private getHistoryBonus({ id, isFavorite }: FoodNameRow): number {

@@ -2,12 +2,13 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { isNumericWord, splitWords } from './searchWords';
 
 // The shorter a word is, the more likely it is that one edit leads to a different food.
-const MIN_WORD_LENGTHS = { omission: 4, anyEdit: 5, firstLetterEdit: 7, twoEdits: 11 };
+const MIN_WORD_LENGTHS = { omission: 4, anyEdit: 5, firstLetterEdit: 7, twoEdits: 10 };
+const UNEDITED_START_LENGTH = 4;
 
 /** Correctly spelled foods that the built-in data may lack: "Schorle" is not a typo of "Scholle". */
 const UNCORRECTED_WORDS = new Set(
-  splitWords(`quark quorn skyr topfen schorle radler spezi mate matcha mochi chai latte lassi mett
-    harzer seitan pils roti dosa poke ramen gyros döner paneer halloumi brezn schmand`),
+  splitWords(`bowle brause chai cheerios crepe dosa grits grog harzer knödel lassi latte matcha
+    milka monster paella poke quark quorn roti schorle seitan skittles skyr sprotten trifle`),
 );
 
 function collapseDoubleLetters(word: string): string {
@@ -25,7 +26,11 @@ function listTranspositions(word: string): string[] {
 function isPlausibleEdit(typedWord: string, knownWord: string): boolean {
   const { length } = typedWord;
   if (length < MIN_WORD_LENGTHS.firstLetterEdit && typedWord[0] !== knownWord[0]) return false;
-  return length >= MIN_WORD_LENGTHS.anyEdit || knownWord.length > length;
+  // Removing a letter and a double letter changes too much: "Grüntee" is not "grüne".
+  if (knownWord.length < length - 1) return false;
+  return (
+    collapseDoubleLetters(typedWord).length >= MIN_WORD_LENGTHS.anyEdit || knownWord.length > length
+  );
 }
 
 /** Finds the known words of which a typed word is a likely misspelling. */
@@ -47,8 +52,10 @@ export class SpellingDictionary {
       ...listTranspositions(word).flatMap((variant) => this.listWordsWithKeyOf(variant)),
       ...this.listWordsWithinDistance(word, 1),
     ];
-    const allowsTwoEdits = nearestWords.length === 0 && word.length >= MIN_WORD_LENGTHS.twoEdits;
-    return allowsTwoEdits ? this.listWordsWithinDistance(word, 2) : nearestWords;
+    if (nearestWords.length > 0 || word.length < MIN_WORD_LENGTHS.twoEdits) return nearestWords;
+    // Two edits at the start make another compound: "Hafermilch" is not "Magermilch".
+    const start = word.slice(0, UNEDITED_START_LENGTH);
+    return this.listWordsWithinDistance(word, 2).filter((knownWord) => knownWord.startsWith(start));
   }
 
   private listWordsWithKeyOf(word: string): string[] {

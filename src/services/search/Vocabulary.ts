@@ -1,23 +1,7 @@
 import type { Language } from '../../domain/types';
+import type { Term, TermMatch, WordMatches } from './indexTypes';
 import { getStem } from './searchWords';
 import { SpellingDictionary } from './SpellingDictionary';
-
-/** A distinct word of the indexed names. */
-export interface Term {
-  word: string;
-  stem: string;
-  foodIds: Set<string>;
-}
-
-export interface TermMatch {
-  /** The part of the term that was typed. "brot" is the `suffix` of "Vollkornbrot". */
-  kind: 'whole' | 'suffix' | 'prefix' | 'infix';
-  /** The typed share of the term's letters, from 0 to 1. */
-  coverage: number;
-}
-
-/** The terms that one typed word matches. */
-export type WordMatches = Map<Term, TermMatch>;
 
 interface TypedWord {
   word: string;
@@ -33,17 +17,23 @@ const MIN_INFIX_LENGTH = 4;
 /** The distinct words of all indexed foods. There are far fewer of them than names. */
 export class Vocabulary {
   private readonly terms: Term[] = [];
+  private readonly termsByInitial: Record<string, Term[]> = {};
   private readonly termsByWord = new Map<string, Term>();
   private readonly stems = new Set<string>();
   private readonly spellingDictionary = new SpellingDictionary();
 
   constructor(private readonly language: Language) {}
 
+  findTerm(word: string): Term | undefined {
+    return this.termsByWord.get(word);
+  }
+
   getOrAddTerm(word: string): Term {
     const existingTerm = this.termsByWord.get(word);
     if (existingTerm) return existingTerm;
-    const term = { word, stem: getStem(word, this.language), foodIds: new Set<string>() };
+    const term: Term = { word, stem: getStem(word, this.language), names: new Set() };
     this.terms.push(term);
+    (this.termsByInitial[word.charAt(0)] ??= []).push(term);
     this.termsByWord.set(word, term);
     this.stems.add(term.stem);
     this.spellingDictionary.addWord(word);
@@ -54,15 +44,11 @@ export class Vocabulary {
     const stem = getStem(word, this.language);
     const typedWord = { word, stem, root: stem.replace(/(...)[yf]$/, '$1') };
     const matches: WordMatches = new Map();
-    const candidates =
-      word.length === 1
-        ? this.terms.filter((term) => term.word[0] === word)
-        : this.terms.filter((term) => term.word.includes(typedWord.root));
-    for (const term of candidates) {
-      const kind = term.foodIds.size > 0 ? this.classifyMatch(term, typedWord) : null;
-      if (kind === null) continue;
+    this.listCandidates(typedWord).forEach((term) => {
+      const kind = term.names.size > 0 ? this.classifyMatch(term, typedWord) : null;
+      if (kind === null) return;
       matches.set(term, { kind, coverage: kind === 'whole' ? 1 : word.length / term.word.length });
-    }
+    });
     return matches;
   }
 
@@ -83,6 +69,14 @@ export class Vocabulary {
     return splits;
   }
 
+  private listCandidates({ word, stem, root }: TypedWord): Term[] {
+    // Only German forms compounds with words as short as "Ei" and "Öl".
+    const isShortGermanWord = this.language === 'de' && word.length > 1 && this.stems.has(stem);
+    return word.length >= MIN_INFIX_LENGTH || isShortGermanWord
+      ? this.terms.filter((term) => term.word.includes(root))
+      : (this.termsByInitial[word.charAt(0)] ?? []).filter((term) => term.word.startsWith(root));
+  }
+
   private isKnownWord(word: string): boolean {
     return this.stems.has(getStem(word, this.language));
   }
@@ -97,16 +91,14 @@ export class Vocabulary {
     if (rootIndex < MIN_COMPOUND_PART_LENGTH || term.word.search(/[aeiouy]/) >= rootIndex) {
       return null;
     }
-    const isLongWord = word.length >= MIN_INFIX_LENGTH;
     if (getStem(term.word.slice(rootIndex), this.language) !== stem) {
-      return isLongWord && term.word.includes(word) ? 'infix' : null;
+      return word.length >= MIN_INFIX_LENGTH && term.word.includes(word) ? 'infix' : null;
     }
     // "Milchreis" ends with "Reis", not with "Eis".
     const longerEndings = [1, 2, 3].map((offset) => term.word.slice(rootIndex - offset));
     if (longerEndings.some((ending) => ending !== term.word && this.isKnownWord(ending))) {
       return this.isKnownWord(term.word.slice(0, rootIndex)) ? 'suffix' : null;
     }
-    // Only German forms compounds with words as short as "Ei" and "Öl".
-    return isLongWord || (this.language === 'de' && this.stems.has(stem)) ? 'suffix' : null;
+    return 'suffix';
   }
 }

@@ -1,84 +1,137 @@
-import { isConnectorWord, isNumericWord, splitWords } from './searchWords';
-import type { Term, Vocabulary, WordMatches } from './Vocabulary';
+/** This runs on every keystroke. It uses `forEach`, which is faster than `for…of` without a JIT. */
+import type { HitAccuracy, IndexedName, SearchHit, Term, WordMatches } from './indexTypes';
 
-/** A food's name or one of its synonyms. */
-export interface IndexedName {
-  text: string;
-  /** In the order of the text. */
-  terms: Term[];
-  /** The terms that say what the food is: "rice" in "Rice, white, cooked". */
-  mainTerms: Term[];
-  /** The main term that the others describe: "bread" in "Banana bread". */
-  headTerm: Term | undefined;
-}
-
-export interface NameMatch {
-  name: IndexedName;
-  score: number;
-  /** True if every main term was typed in full. */
-  isComplete: boolean;
-  /** True if the food is a kind of what was typed: "Whole milk" for "milk". */
+/** What the typed words contribute to a term, or to all terms of a name. */
+interface MatchTotals {
+  wordCount: number;
+  kindScore: number;
+  mainTermScore: number;
+  completeTermCount: number;
   matchesHead: boolean;
 }
 
-const MATCH_KIND_SCORES = { whole: 2, suffix: 1.2, prefix: 1.5, infix: 0.2 };
-const SCORE_WEIGHTS = { mainTermShare: 1.2, coverage: 0.5, complete: 2, head: 1, extraTerm: -0.04 };
+const MATCH_KIND_SCORES = { whole: 2, prefix: 1.5, suffix: 1.2, infix: 0.2 };
+const SCORE_WEIGHTS = {
+  mainTerm: 1.2,
+  coverage: 0.5,
+  complete: 2,
+  head: 1,
+  popularity: 0.45,
+  termCount: -0.04,
+  completeSynonym: -0.3,
+  // A row shows only the name, so part of a synonym is a weak reason: "Erdäpfel" for "Apfel".
+  partialSynonym: -0.9,
+};
 
 // Leaves room for the linking letter of a compound: "Schwein" and "Braten" in "Schweinebraten".
-const FULL_COVERAGE = 0.85;
+const FULL_COMPOUND_COVERAGE = 0.85;
 
-export function indexName(text: string, vocabulary: Vocabulary): IndexedName {
-  const qualifierIndex = text.search(/, |\(|$/);
-  const listTerms = (part: string): Term[] =>
-    part === '' ? [] : splitWords(part).map((word) => vocabulary.getOrAddTerm(word));
-  const leadingTerms = listTerms(text.slice(0, qualifierIndex));
-  const mainTerms = leadingTerms.filter(
-    ({ word }) => !isConnectorWord(word) && !isNumericWord(word),
-  );
-  // "Macaroni and cheese" is not a kind of cheese.
-  const isCombination = leadingTerms.some(({ word }) => isConnectorWord(word));
+/** The totals of `term` where it is a name's head term. Several words can match one compound. */
+function sumTermMatches(term: Term, typedWords: readonly WordMatches[]): MatchTotals {
+  let wordCount = 0;
+  let kindScore = 0;
+  let coverage = 0;
+  let matchesHead = false;
+  typedWords.forEach((wordMatches) => {
+    const match = wordMatches.get(term);
+    if (!match) return;
+    wordCount++;
+    kindScore += MATCH_KIND_SCORES[match.kind];
+    coverage += match.coverage;
+    matchesHead ||= match.kind === 'whole' || match.kind === 'suffix';
+  });
+  const mainTermScore = SCORE_WEIGHTS.mainTerm + SCORE_WEIGHTS.coverage * Math.min(coverage, 1);
+  const isComplete = coverage >= (wordCount > 1 ? FULL_COMPOUND_COVERAGE : 1);
   return {
-    text,
-    terms: leadingTerms.concat(listTerms(text.slice(qualifierIndex))),
-    mainTerms,
-    headTerm: isCombination ? undefined : mainTerms.at(-1),
+    wordCount,
+    kindScore,
+    mainTermScore,
+    completeTermCount: isComplete ? 1 : 0,
+    matchesHead,
   };
 }
 
-/** Rates how well the typed words describe `name`. It runs per candidate on every keystroke. */
-export function matchName(name: IndexedName, typedWords: readonly WordMatches[]): NameMatch {
-  let kindScoreSum = 0;
-  let matchCount = 0;
-  let mainScoreSum = 0;
-  let completeTermCount = 0;
-  let matchesHead = false;
+/** Returns the foods that match every word, in any of their names. Null stands for all foods. */
+function intersectFoodIds(typedWords: readonly WordMatches[]): Set<string> | null {
+  if (typedWords.length === 1) return null;
+  return typedWords.reduce<Set<string> | null>((sharedIds, wordMatches) => {
+    const foodIds = new Set<string>();
+    wordMatches.forEach((_match, term) => {
+      term.names.forEach(({ foodId }) => {
+        if (sharedIds === null || sharedIds.has(foodId)) foodIds.add(foodId);
+      });
+    });
+    return foodIds;
+  }, null);
+}
 
-  for (const term of name.terms) {
-    let coverage = 0;
-    let partCount = 0;
-    for (const wordMatches of typedWords) {
-      const match = wordMatches.get(term);
-      if (!match) continue;
-      partCount++;
-      coverage += match.coverage;
-      kindScoreSum += MATCH_KIND_SCORES[match.kind];
-      matchesHead ||= term === name.headTerm && (match.kind === 'whole' || match.kind === 'suffix');
-    }
-    matchCount += partCount;
-    if (partCount === 0 || !name.mainTerms.includes(term)) continue;
-    mainScoreSum += SCORE_WEIGHTS.mainTermShare + SCORE_WEIGHTS.coverage * Math.min(coverage, 1);
-    if (coverage >= (partCount > 1 ? FULL_COVERAGE : 1)) completeTermCount++;
-  }
+function sumNameMatches(typedWords: readonly WordMatches[]): Map<IndexedName, MatchTotals> {
+  const totalsByName = new Map<IndexedName, MatchTotals>();
+  const foodIds = intersectFoodIds(typedWords);
+  const terms = new Set(typedWords.flatMap((wordMatches) => [...wordMatches.keys()]));
+  terms.forEach((term) => {
+    let termTotals: MatchTotals | undefined;
+    term.names.forEach((name) => {
+      if (foodIds && !foodIds.has(name.foodId)) return;
+      termTotals ??= sumTermMatches(term, typedWords);
+      let totals = totalsByName.get(name);
+      if (!totals) {
+        totals = {
+          wordCount: 0,
+          kindScore: 0,
+          mainTermScore: 0,
+          completeTermCount: 0,
+          matchesHead: false,
+        };
+        totalsByName.set(name, totals);
+      }
+      totals.wordCount += termTotals.wordCount;
+      totals.kindScore += termTotals.kindScore;
+      if (!name.mainTerms.includes(term)) return;
+      totals.mainTermScore += termTotals.mainTermScore;
+      totals.completeTermCount += termTotals.completeTermCount;
+      if (term === name.headTerm) totals.matchesHead = termTotals.matchesHead;
+    });
+  });
+  return totalsByName;
+}
 
-  // The other typed words occur in the food's other names.
-  const hasEveryWord = matchCount >= typedWords.length;
-  const mainTermCount = Math.max(name.mainTerms.length, 1);
-  const isComplete = hasEveryWord && completeTermCount === mainTermCount;
-  const score =
-    kindScoreSum / Math.max(matchCount, typedWords.length) +
-    mainScoreSum / mainTermCount +
-    (isComplete ? SCORE_WEIGHTS.complete : 0) +
-    (matchesHead ? SCORE_WEIGHTS.head : 0) +
-    SCORE_WEIGHTS.extraTerm * name.terms.length;
-  return { name, score: hasEveryWord ? score : score / 2, isComplete, matchesHead };
+function createHit(
+  name: IndexedName,
+  totals: MatchTotals,
+  typedWordCount: number,
+  accuracy: HitAccuracy,
+): SearchHit {
+  const mainTermCount = name.mainTerms.length || 1;
+  const hasEveryWord = totals.wordCount >= typedWordCount;
+  const isComplete = hasEveryWord && totals.completeTermCount === mainTermCount;
+  const matchesHead = hasEveryWord && totals.matchesHead;
+  let score =
+    totals.kindScore / totals.wordCount +
+    totals.mainTermScore / mainTermCount +
+    SCORE_WEIGHTS.termCount * name.terms.length;
+  // The remaining words occur in the food's other names.
+  if (!hasEveryWord) score *= totals.wordCount / typedWordCount;
+  score += SCORE_WEIGHTS.popularity * name.popularity;
+  if (isComplete) score += SCORE_WEIGHTS.complete;
+  if (matchesHead) score += SCORE_WEIGHTS.head;
+  if (name.isSynonym) score += SCORE_WEIGHTS[isComplete ? 'completeSynonym' : 'partialSynonym'];
+  return { foodId: name.foodId, name, score, accuracy, isComplete, matchesHead };
+}
+
+/** Returns one hit for each food that matches all of `typedWords`, in no particular order. */
+export function scoreFoods(typedWords: readonly WordMatches[], accuracy: HitAccuracy): SearchHit[] {
+  if (typedWords.some((wordMatches) => wordMatches.size === 0)) return [];
+  const hitsByFoodId = new Map<string, SearchHit>();
+  sumNameMatches(typedWords).forEach((totals, name) => {
+    const hit = createHit(name, totals, typedWords.length, accuracy);
+    const bestHit = hitsByFoodId.get(name.foodId);
+    if (!bestHit || hit.score > bestHit.score) hitsByFoodId.set(name.foodId, hit);
+  });
+  return [...hitsByFoodId.values()];
+}
+
+/** Sorts the best hit first. */
+export function compareHits(first: SearchHit, second: SearchHit): number {
+  return second.score - first.score;
 }
