@@ -122,6 +122,7 @@ describe('results', () => {
 
   test('the credit links to Open Food Facts', async () => {
     await searchOnline('barista');
+    jest.mocked(Linking.openURL).mockResolvedValue(true);
     await pressControl('link', /^Data from Open Food Facts/);
 
     expect(Linking.openURL).toHaveBeenCalledWith('https://world.openfoodfacts.org');
@@ -180,7 +181,9 @@ describe('using a result', () => {
     expect(await findFoodByBarcode(database, BARCODES.oatDrink)).toBeNull();
 
     await pressButton('Save');
-    expect(await findFoodByBarcode(database, BARCODES.oatDrink)).toMatchObject({ source: 'online' });
+    expect(await findFoodByBarcode(database, BARCODES.oatDrink)).toMatchObject({
+      source: 'online',
+    });
   });
 
   test('of two tapped results, the later one opens', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { listEntriesByDate } from '../../src/database/entryRepository';
 import { findFoodByBarcode } from '../../src/database/foodRepository';
-import { buildFood, TODAY, YESTERDAY } from '../builders';
+import { buildFood, buildFoodEntry, TODAY, YESTERDAY } from '../builders';
 import { BARCODES } from '../fakes/products';
 import {
   advanceTime,
@@ -10,6 +10,7 @@ import {
   getField,
   pressButton,
   renderApp,
+  selectOption,
   waitUntilIdle,
 } from './app';
 import { renderScanner, scanBarcode } from './scanning';
@@ -159,6 +160,45 @@ describe('a food that is edited on the way', () => {
     expect(await listEntriesByDate(database, YESTERDAY)).toMatchObject([
       { label: 'Honey oat flapjack', meal: 'breakfast', kcal: 430 },
     ]);
+  });
+});
+
+describe('destination', () => {
+  test('from Add Entry, the product is logged to that meal', async () => {
+    const { services } = await renderApp();
+    await pressButton('Add to Dinner');
+    await selectOption('Scan');
+    await scanBarcode(services, BARCODES.granola);
+    await pressButton('Save');
+
+    expect(screen.getByRole('heading', { name: 'Dinner, 452 kcal' })).toBeVisible();
+  });
+
+  async function scanIngredient(barcode: string) {
+    const bread = buildFood();
+    const { services } = await renderApp({ foods: [bread], entries: [buildFoodEntry(bread)] });
+    await pressButton('Breakfast options');
+    await pressButton('Save as recipe');
+    await pressButton('Add ingredient');
+    await pressButton('Scan barcode');
+    await scanBarcode(services, barcode);
+  }
+
+  test('from a recipe, the product becomes an ingredient', async () => {
+    await scanIngredient(BARCODES.granola);
+    await pressButton('Add to recipe');
+
+    expect(screen.getByRole('button', { name: 'Remove Crunchy oat granola' })).toBeVisible();
+  });
+
+  test('from a recipe, a food that is created after a miss becomes an ingredient', async () => {
+    await scanIngredient(BARCODES.unknown);
+    await pressButton(CREATE_FOOD);
+    await fillFields({ Name: 'Rice cakes', Calories: '380' });
+    await pressButton('Save food');
+    await pressButton('Add to recipe');
+
+    expect(screen.getByRole('button', { name: 'Remove Rice cakes' })).toBeVisible();
   });
 });
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/layout';
 import { OPEN_FOOD_FACTS_WEBSITE } from '../../constants/lookup';
 import { useAppTheme } from '../../context/AppThemeContext';
@@ -8,6 +8,7 @@ import { isFoodIncomplete } from '../../domain/foods';
 import { useDialogs, type MenuAction } from '../../hooks/useDialogs';
 import { useFoodLabels } from '../../hooks/useFoodLabels';
 import { useLongPressMenu } from '../../hooks/useLongPressMenu';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { ProductHit } from '../../services/openFoodFacts/FoodLookup';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -27,16 +28,17 @@ export function OnlineResultRow(props: OnlineResultRowProps): ReactNode {
   const { colors } = useAppTheme();
   const { openMenu } = useDialogs();
   const { getEnergyDensityLabel } = useFoodLabels();
+  const openUrl = useOpenUrl();
   // A hit without kcal is not flagged as incomplete, because its full product usually has them.
   const energyLabel = isFoodIncomplete(food) ? null : getEnergyDensityLabel(food);
   const description = [food.brand, packageSize, energyLabel].filter(Boolean).join(' · ');
 
   const actions: MenuAction[] = [
-    { label: t('lookup.online.useAsTemplate'), icon: 'copy-outline', onSelect: onUseAsTemplate },
+    { label: t('addEntry.actions.useAsTemplate'), icon: 'copy-outline', onSelect: onUseAsTemplate },
     {
       label: t('lookup.online.showProductPage'),
       icon: 'open-outline',
-      onSelect: () => Linking.openURL(`${OPEN_FOOD_FACTS_WEBSITE}/product/${barcode}`),
+      onSelect: () => openUrl(`${OPEN_FOOD_FACTS_WEBSITE}/product/${barcode}`),
     },
   ];
   const menuProps = useLongPressMenu(food.name, actions);

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '../../constants/layout';
 import { OPEN_FOOD_FACTS_WEBSITE } from '../../constants/lookup';
 import { useOnlineSearch } from '../../hooks/useOnlineSearch';
 import { useOpenFood } from '../../hooks/useOpenFood';
 import { useOpenFoodEditor } from '../../hooks/useOpenFoodEditor';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useProductSelection } from '../../hooks/useProductSelection';
 import type { FoodDestination } from '../../navigation/routes';
 import { Button } from '../ui/Button';
@@ -27,6 +28,7 @@ export function OnlineResults({ query, destination }: OnlineResultsProps): React
   const { t } = useTranslation();
   const openFood = useOpenFood();
   const openFoodEditor = useOpenFoodEditor();
+  const openUrl = useOpenUrl();
   const { hits, status, loadNextPage } = useOnlineSearch(query);
   const { pendingBarcode, selectProduct } = useProductSelection(destination);
 
@@ -75,11 +77,7 @@ export function OnlineResults({ query, destination }: OnlineResultsProps): React
       {(status === 'timeout' || status === 'unavailable') && (
         <OnlineSearchFailure reason={status} onRetry={loadNextPage} />
       )}
-      <Touchable
-        role="link"
-        onPress={() => Linking.openURL(OPEN_FOOD_FACTS_WEBSITE)}
-        style={styles.credit}
-      >
+      <Touchable role="link" onPress={() => openUrl(OPEN_FOOD_FACTS_WEBSITE)} style={styles.credit}>
         <Caption align="center" style={styles.creditText}>
           {t('lookup.online.credit')}
         </Caption>

@@ -23,13 +23,7 @@ export function OnlineSearchFailure({ reason, onRetry }: OnlineSearchFailureProp
         />
       </RowGroup>
       {onRetry && (
-        <Button
-          label={t('common.retry')}
-          icon="refresh-outline"
-          variant="secondary"
-          size="compact"
-          onPress={onRetry}
-        />
+        <Button label={t('common.retry')} variant="secondary" size="compact" onPress={onRetry} />
       )}
     </>
   );

@@ -59,7 +59,6 @@ export const lookup: typeof en.lookup = {
     noHitsHint: 'Versuch es mit weniger Wörtern oder scanne den Barcode.',
     showMore: 'Mehr Treffer anzeigen',
     productMenu: 'Optionen für {{name}}',
-    useAsTemplate: 'Als Vorlage verwenden',
     showProductPage: 'Bei Open Food Facts ansehen',
     credit: 'Daten von Open Food Facts, lizenziert unter der ODbL',
   },

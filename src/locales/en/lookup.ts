@@ -53,7 +53,6 @@ export const lookup = {
     noHitsHint: 'Try fewer words, or scan the barcode.',
     showMore: 'Show more results',
     productMenu: 'Options for {{name}}',
-    useAsTemplate: 'Use as template',
     showProductPage: 'View on Open Food Facts',
     credit: 'Data from Open Food Facts, licensed under the ODbL',
   },
