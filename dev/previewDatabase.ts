@@ -3,6 +3,7 @@ import type { SqlConnection } from '../src/database/SqlConnection';
 import { openSqliteConnection } from '../src/services/device/sqliteConnection';
 import { runStoreTransaction, type Store } from '../src/services/Store';
 import { seedDemoJournal } from './demo/demoJournal';
+import { addStatementMarks } from './statementMarks';
 
 /** Each `dataName` has its own database. "demo" is filled when it is first created. */
 export async function openPreviewConnection(
@@ -15,5 +16,5 @@ export async function openPreviewConnection(
     const database = await openDatabase(connection);
     await runStoreTransaction({ ...sources, database }, seedDemoJournal);
   }
-  return connection;
+  return addStatementMarks(connection);
 }
