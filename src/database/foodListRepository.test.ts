@@ -22,7 +22,7 @@ async function searchNames(
   const { database } = await createSeededStore({ foods });
   const matches = await listStoredFoods(
     database,
-    { group: 'all', query },
+    { group: 'all', query, hitIds: [] },
     { offset: 0, limit: 50 },
   );
   return matches.map((food) => food.name);

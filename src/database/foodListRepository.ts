@@ -5,6 +5,7 @@ import { attachServings } from './foodRepository';
 import { sql } from './kysely';
 import { buildSearchCondition } from './searchCondition';
 import type { Database, Page, Tables } from './tables';
+import { buildValueList } from './valueList';
 
 // A recipe is an own food. Built-in foods are listed from the catalog, whether stored or not.
 const GROUP_CONDITIONS = {
@@ -17,17 +18,21 @@ const GROUP_CONDITIONS = {
 interface StoredFoodFilter {
   group: keyof typeof GROUP_CONDITIONS;
   query: string;
+  /** Foods that match without containing the terms of `query`, for example despite a typo. */
+  hitIds: readonly string[];
 }
 
 function selectMatchingFoods(
   database: Database,
-  { group, query }: StoredFoodFilter,
+  { group, query, hitIds }: StoredFoodFilter,
 ): SelectQueryBuilder<Tables, 'foods', object> {
   return database
     .selectFrom('foods')
     .where('deleted', '=', 0)
     .where(GROUP_CONDITIONS[group])
-    .where(buildSearchCondition(query));
+    .where((builder) =>
+      builder.or([buildSearchCondition(query), builder('id', 'in', buildValueList(hitIds))]),
+    );
 }
 
 /** In alphabetical order, but names that start with the query's first term come first. */

@@ -1,9 +1,8 @@
 import { foodSchema } from '../domain/schemas';
 import { buildSearchColumn } from '../domain/searchText';
 import type { Food, FoodWithServings } from '../domain/types';
-import { buildSearchCondition } from './searchCondition';
 import { listServingsByFoodId, replaceServings } from './servingRepository';
-import type { Database, FoodRow, Page } from './tables';
+import type { Database, FoodRow } from './tables';
 import { runInTransaction } from './transaction';
 import { upsertRows } from './upsertRows';
 import { buildValueList } from './valueList';
@@ -72,24 +71,6 @@ export async function findFoodByBarcode(
     .execute();
   const foods = await attachServings(database, rows);
   return foods.find((food) => food.source === 'own') ?? foods[0] ?? null;
-}
-
-/** Lists the foods that match `query` in alphabetical order, without the deleted ones. */
-export async function listFoodsByText(
-  database: Database,
-  query: string,
-  page: Page,
-): Promise<FoodWithServings[]> {
-  const rows = await database
-    .selectFrom('foods')
-    .selectAll()
-    .where('deleted', '=', 0)
-    .where(buildSearchCondition(query))
-    .orderBy('searchText')
-    .limit(page.limit)
-    .offset(page.offset)
-    .execute();
-  return attachServings(database, rows);
 }
 
 /** Inserts or updates `food` together with its servings. */

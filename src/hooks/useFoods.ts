@@ -1,12 +1,12 @@
 import { usePreferences } from '../context/PreferencesContext';
 import { findLatestEntryOfFood } from '../database/entryRepository';
-import { findFoodById, listFoodsByText } from '../database/foodRepository';
+import { findFoodById } from '../database/foodRepository';
 import { getSuggestedPortion } from '../domain/portions';
 import type { FoodWithServings, Portion } from '../domain/types';
 import { localizeFood } from '../services/catalog/catalog';
 import { DuplicateBarcodeError, saveFood } from '../services/journal/foodWrites';
 import { useStoreMutation, type StoreMutation } from './useStoreMutation';
-import { usePagedStoreQuery, useStoreQuery, type PagedList } from './useStoreQuery';
+import { useStoreQuery } from './useStoreQuery';
 
 /** Null if `foodId` is null or not stored. A built-in food is in the app language. */
 export function useStoredFood(foodId: string | null): FoodWithServings | null | undefined {
@@ -17,14 +17,6 @@ export function useStoredFood(foodId: string | null): FoodWithServings | null | 
     readData: async (database) => (foodId === null ? null : findFoodById(database, foodId)),
   });
   return food && localizeFood(food, language);
-}
-
-export function useFoodList(query: string): PagedList<FoodWithServings> {
-  return usePagedStoreQuery({
-    queryKey: ['foodList', query],
-    tables: ['foods'],
-    readPage: (database, page) => listFoodsByText(database, query, page),
-  });
 }
 
 /** The amount last used for `food`, else its default portion. */

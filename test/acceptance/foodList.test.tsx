@@ -56,7 +56,7 @@ test('a search finds stored and built-in foods', async () => {
 
 test('reaching the end of the list loads the next 50 foods', async () => {
   await renderFoodsTab();
-  const getList = () => screen.UNSAFE_getByType(FlashList.type ?? FlashList);
+  const getList = () => screen.UNSAFE_getByType(FlashList);
   expect(getList().props.data).toHaveLength(50);
   act(() => getList().props.onEndReached());
   await waitUntilIdle();
@@ -106,5 +106,22 @@ describe('empty states', () => {
     await pressButton('Search all foods');
 
     expect(listFoodNames()).toContain('House bread');
+  });
+});
+
+describe('online search', () => {
+  test('typing sends no request', async () => {
+    const { services } = await renderFoodsTab();
+    await fillField('Search foods', 'flapjack');
+
+    expect(services.foodLookup.requests).toEqual([]);
+  });
+
+  test('a food that is not on the phone can be looked up', async () => {
+    await renderFoodsTab();
+    await fillField('Search foods', 'flapjack');
+    await pressButton(/^Search online for “flapjack”/);
+
+    expect(screen.getByText('Honey oat flapjack')).toBeVisible();
   });
 });

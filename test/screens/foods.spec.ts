@@ -12,10 +12,10 @@ test('Foods tab with stored foods', async ({ preview, t, captureScreen }) => {
   await preview.fillField(t('foodEdit.name'), LONG_NAME);
   await preview.fillField(t('foodEdit.brand'), 'Old Mill Bakery');
   await preview.fillField(t('common.nutrients.kcal'), '250');
+  await preview.fillField(t('common.nutrients.carbs'), '43');
   await preview.tapButton(t('foodEdit.save'));
-  await preview.fillField(t('foods.search'), 'wrap');
+  await preview.fillField(t('addEntry.searchPlaceholder'), 'sourdough');
   await captureScreen('foods-search');
-  await preview.fillField(t('foods.search'), 'stone');
   await preview.tapButton(new RegExp(`^${LONG_NAME}`));
   await captureScreen('foods-details-own');
   await preview.tapButton(t('common.delete'));
@@ -42,8 +42,26 @@ test('Empty states of the Foods tab', async ({ preview, t, captureScreen }) => {
     await preview.selectOption(t(`foods.groups.${group}`));
     await captureScreen(`foods-empty-${group}`);
   }
-  await preview.fillField(t('foods.search'), 'skyr');
+  await preview.fillField(t('addEntry.searchPlaceholder'), 'skyr');
   await captureScreen('foods-no-match-in-filter');
   await preview.tapButton(t('foods.empty.noMatchInGroup.action'));
   await captureScreen('foods-no-match');
+});
+
+test('An incomplete food from an online result', async ({ page, preview, t, captureScreen }) => {
+  const name = 'Honey oat flapjack';
+  const menuButton = preview.getButton(t('lookup.online.productMenu', { name }));
+  await preview.openApp('?data=empty');
+  await preview.openTab('Foods');
+  await preview.fillField(t('addEntry.searchPlaceholder'), 'flapjack');
+  await page.keyboard.press('Enter');
+  await menuButton.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen('foods-online-results');
+  await menuButton.tap();
+  await preview.tapButton(t('addEntry.actions.useAsTemplate'));
+  await preview.tapButton(t('foodEdit.save'));
+  await preview.selectOption(t('foods.groups.own'));
+  await captureScreen('foods-incomplete');
+  await preview.tapButton(new RegExp(`^${name}`));
+  await captureScreen('foods-details-incomplete');
 });

@@ -15,18 +15,20 @@ import { FoodListRow } from './FoodListRow';
 
 interface FoodListProps {
   filter: FoodListFilter;
+  /** Shown after the last food, or after the empty state. */
+  footer: ReactElement | null;
   onFilterChange(filter: FoodListFilter): void;
 }
 
-function getSection(food: FoodWithServings): 'stored' | 'builtin' {
-  return food.source === 'builtin' ? 'builtin' : 'stored';
+function getSection(food: FoodWithServings): 'stored' | 'catalog' {
+  return food.source === 'builtin' ? 'catalog' : 'stored';
 }
 
 function isSameSection(food: FoodWithServings, neighbor: FoodWithServings | undefined): boolean {
   return neighbor !== undefined && getSection(neighbor) === getSection(food);
 }
 
-export function FoodList({ filter, onFilterChange }: FoodListProps): ReactNode {
+export function FoodList({ filter, footer, onFilterChange }: FoodListProps): ReactNode {
   const { t } = useTranslation();
   const { items: foods, loadNextPage } = useFoodList(filter);
   const paddingBottom = useTabBarClearance();
@@ -42,7 +44,7 @@ export function FoodList({ filter, onFilterChange }: FoodListProps): ReactNode {
       <>
         {isFirst && filter.group === 'all' && (
           <View style={[styles.header, index > 0 && styles.laterHeader]}>
-            <SectionLabel title={t(`foods.sections.${getSection(food)}`)} />
+            <SectionLabel title={t(`addEntry.sections.${getSection(food)}`)} />
           </View>
         )}
         <RowGroupItem isFirst={isFirst} isLast={!isSameSection(food, foods?.[index + 1])}>
@@ -73,6 +75,8 @@ export function FoodList({ filter, onFilterChange }: FoodListProps): ReactNode {
         ) : null
       }
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={
         <FoodListEmptyState
           filter={filter}
@@ -85,5 +89,6 @@ export function FoodList({ filter, onFilterChange }: FoodListProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: CARD_GAP },
+  footer: { paddingTop: CARD_GAP },
   laterHeader: { paddingTop: CARD_GAP },
 });

@@ -3,15 +3,13 @@ import type { en } from '../en';
 export const foods: typeof en.foods = {
   title: 'Lebensmittel',
   create: 'Anlegen',
-  search: 'Lebensmittel suchen',
   source: 'Quelle',
   groups: { all: 'Alle', own: 'Eigene', recipes: 'Rezepte', online: 'Online', builtin: 'Basis' },
-  sections: { stored: 'Deine Lebensmittel', builtin: 'Basis-Lebensmittel' },
   deleted: '{{name}} gelöscht',
   empty: {
     noMatch: {
-      title: 'Nichts gefunden',
-      message: 'Prüfe die Schreibweise oder leg es selbst an.',
+      title: 'Kein Treffer auf diesem Handy',
+      message: 'Leg es selbst an oder such es online.',
       action: 'Lebensmittel anlegen',
     },
     noMatchInGroup: {

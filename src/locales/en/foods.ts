@@ -1,15 +1,13 @@
 export const foods = {
   title: 'Foods',
   create: 'Create',
-  search: 'Search foods',
   source: 'Source',
   groups: { all: 'All', own: 'Own', recipes: 'Recipes', online: 'Online', builtin: 'Common' },
-  sections: { stored: 'Your foods', builtin: 'Common foods' },
   deleted: '{{name}} deleted',
   empty: {
     noMatch: {
-      title: 'No food found',
-      message: 'Check the spelling, or create it yourself.',
+      title: 'No match on this phone',
+      message: 'Create it yourself, or look it up online.',
       action: 'Create food',
     },
     noMatchInGroup: {

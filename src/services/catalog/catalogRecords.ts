@@ -26,6 +26,6 @@ export const BUILT_IN_ID_PREFIX = 'usda-';
 /** Returns the records by food id. */
 export function loadCatalogRecords(): Record<string, CatalogRecord> {
   // An `import` would evaluate the data at app start; `require` does so on first use.
-   
+
   return require('./builtInFoods.json');
 }

@@ -7,9 +7,9 @@ import { readFoodListPage, type FoodListFilter } from './foodList';
 const ownFoods = ['Own A', 'Own B', 'Own C'].map((name) => buildFood({ name }));
 
 async function readPage(foods: FoodWithServings[], filter: Partial<FoodListFilter>, offset = 0) {
-  const { database } = await createSeededStore({ foods });
+  const store = await createSeededStore({ foods });
   const completeFilter: FoodListFilter = { group: 'all', query: '', category: null, ...filter };
-  return readFoodListPage(database, completeFilter, 'en', { offset, limit: 2 });
+  return readFoodListPage(store, completeFilter, 'en', { offset, limit: 2 });
 }
 
 test.each([
@@ -42,4 +42,14 @@ test('a stored built-in food is listed once, with its star, in the requested lan
     { name: 'Acorn squash, baked', isFavorite: true },
     { name: 'Adzuki beans, cooked', isFavorite: false },
   ]);
+});
+
+test('a misspelled query finds stored foods, then built-in ones', async () => {
+  const foods = await readPage([buildFood({ name: 'Banana shake' })], { query: 'bananna' });
+
+  expect(foods).toMatchObject([{ name: 'Banana shake' }, { name: 'Banana' }]);
+});
+
+test('a food that matches only a part of the query is not listed', async () => {
+  expect(await readPage([], { query: 'greek yogurt' })).toEqual([]);
 });
