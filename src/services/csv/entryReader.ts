@@ -39,12 +39,12 @@ export function createEntryReader(file: CsvFile): EntryReader {
     // The total of a user-defined meal moves to snacks, where its name tells it from the others.
     const labelCell = isMealTotal && !knownMeal ? mealCell : (cells.food ?? cells.name ?? '');
     return {
-      ...QUICK_SNAPSHOT,
-      ...nutrients,
-      label: readLabel(labelCell),
       date,
       meal: knownMeal ?? 'snack',
       mealTotalName: isMealTotal ? mealName : null,
+      ...QUICK_SNAPSHOT,
+      ...nutrients,
+      label: readLabel(labelCell),
     };
   };
 }

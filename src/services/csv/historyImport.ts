@@ -1,7 +1,7 @@
 import { deleteEntries } from '../../database/entryRepository';
 import type { Database } from '../../database/tables';
 import { entrySchema, weightSchema } from '../../domain/schemas';
-import type { JournalEntry, LocalDate } from '../../domain/types';
+import type { EntryDraft, JournalEntry, LocalDate, Timestamp } from '../../domain/types';
 import { writeRecords } from '../backup/journalWrites';
 import { ignoreProgress, type ProgressListener } from '../backup/progress';
 import { runStoreTransaction, type Store } from '../Store';
@@ -30,18 +30,42 @@ function countChanges(history: History, plan: ImportPlan): HistoryImportCounts {
   };
 }
 
+/** Lists the fields, because rest and spread syntax create objects with slow property access. */
+function buildJournalEntry(entry: EntryDraft, id: string, createdAt: Timestamp): JournalEntry {
+  return {
+    id,
+    date: entry.date,
+    meal: entry.meal,
+    kind: entry.kind,
+    foodId: entry.foodId,
+    servingId: entry.servingId,
+    quantity: entry.quantity,
+    label: entry.label,
+    servingLabel: entry.servingLabel,
+    servingAmount: entry.servingAmount,
+    baseUnit: entry.baseUnit,
+    kcal: entry.kcal,
+    protein: entry.protein,
+    carbs: entry.carbs,
+    fat: entry.fat,
+    sugar: entry.sugar,
+    fiber: entry.fiber,
+    salt: entry.salt,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}
+
 function buildNewEntries(store: Store, { newEntries, newTotalIds }: ImportPlan): JournalEntry[] {
   const nowMs = store.clock.getNow().getTime();
   // Distinct timestamps within a date keep the order of the file through an export and a merge.
   const getTimestamp = memoizeByKey((index: number) => new Date(nowMs + index).toISOString());
   const entryCountsByDate = new Map<LocalDate, number>();
   return newEntries.map((entry) => {
-    const { mealTotalName, ...draft } = entry;
-    const indexInDate = entryCountsByDate.get(draft.date) ?? 0;
-    entryCountsByDate.set(draft.date, indexInDate + 1);
-    const createdAt = getTimestamp(indexInDate);
+    const indexInDate = entryCountsByDate.get(entry.date) ?? 0;
+    entryCountsByDate.set(entry.date, indexInDate + 1);
     const id = newTotalIds.get(entry) ?? store.generateId();
-    return { ...draft, id, createdAt, updatedAt: createdAt };
+    return buildJournalEntry(entry, id, getTimestamp(indexInDate));
   });
 }
 
