@@ -3,7 +3,7 @@ import type { Database } from '../../database/tables';
 import { listWeightsInRange } from '../../database/weightRepository';
 import { mapGramNutrients } from '../../domain/nutrients';
 import { GRAM_NUTRIENTS, type JournalEntry, type Nutrients } from '../../domain/types';
-import { createDuplicateMatcher } from './duplicateMatcher';
+import { findDuplicateRows } from './duplicateMatcher';
 import { getFirstOccurrenceId, mapByOccurrence, MEAL_TOTAL_ID_PREFIX } from './entryKeys';
 import type { History, HistoryEntry, HistoryWeight } from './history';
 
@@ -61,15 +61,15 @@ export async function planImport(database: Database, history: History): Promise<
   );
   const totalPlan = planMealTotals(totalsById, storedTotals);
 
-  const isDuplicate = createDuplicateMatcher(
-    storedEntries.filter(({ id }) => !storedTotals.has(id)),
+  const remainingRows = entries.filter(
+    (entry) => entry.mealTotalName === null || totalPlan.newTotalIds.has(entry),
   );
+  const remainingEntries = storedEntries.filter(({ id }) => !storedTotals.has(id));
+  const duplicateRows = findDuplicateRows(remainingRows, remainingEntries);
   const weighedDates = new Set(storedWeights.map(({ date }) => date));
   return {
     ...totalPlan,
-    newEntries: entries
-      .filter((entry) => entry.mealTotalName === null || totalPlan.newTotalIds.has(entry))
-      .filter((entry) => !isDuplicate(entry)),
+    newEntries: remainingRows.filter((row) => !duplicateRows.has(row)),
     newWeights: weights.filter(({ date }) => !weighedDates.has(date)),
   };
 }
