@@ -9,7 +9,7 @@ import {
 import type { SearchResult } from '../services/search/searchResult';
 import { useStoreQuery } from './useStoreQuery';
 
-export interface LoadedSections extends Pick<SearchResult, 'query' | 'amount'> {
+interface LoadedSections extends Pick<SearchResult, 'query' | 'foodText' | 'amount'> {
   sections: FoodSection[];
 }
 
@@ -20,16 +20,18 @@ interface FoodSectionsState {
 }
 
 /** Reads the current foods and last amounts for the rows of `result` that are shown. */
-export function useFoodSections({ query, amount, sections }: SearchResult): FoodSectionsState {
+export function useFoodSections(result: SearchResult): FoodSectionsState {
+  const { query, foodText, amount, sections } = result;
   const { language } = usePreferences();
   const [expansion, setExpansion] = useState({ query, sectionIds: [] as SectionId[] });
   const expandedIds = expansion.query === query ? expansion.sectionIds : [];
   const pages = paginateSections(sections, expandedIds);
   const loadedSections = useStoreQuery({
-    queryKey: ['foodSections', query, amount, pages, language],
+    queryKey: ['foodSections', query, foodText, amount, pages, language],
     tables: ['foods', 'entries'],
     readData: async (database) => ({
       query,
+      foodText,
       amount,
       sections: await readFoodSections(database, pages, language),
     }),

@@ -7,6 +7,11 @@ import type { TypedAmount } from '../services/phrases/amountParser';
 
 const QUANTITY_FRACTION_DIGITS = 2;
 
+/** Prevents a line break between a number and its unit. */
+function attachUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 /** Returns a function that gives "1 slice (40 g) · 100 kcal" or "Incomplete", after any brand. */
 export function usePortionLabel(): (food: Food, portion: Portion) => string {
   const { t } = useTranslation();
@@ -15,7 +20,7 @@ export function usePortionLabel(): (food: Food, portion: Portion) => string {
     const details = isFoodIncomplete(food)
       ? [t('entry.incomplete')]
       : [formatPortion(portion, food.baseUnit), formatKcal(createFoodSnapshot(food, portion).kcal)];
-    return [food.brand, ...details].filter(Boolean).join(' · ');
+    return [food.brand, ...details.map(attachUnits)].filter(Boolean).join(' · ');
   };
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { isFoodIncomplete } from '../../domain/foods';
 import { isSameSlot } from '../../domain/meals';
 import { getSuggestedPortion } from '../../domain/portions';
@@ -22,7 +22,11 @@ interface FoodOptionRowProps {
 }
 
 /** A food in Add Entry. Its add button stores exactly the amount that the row shows. */
-export function FoodOptionRow({ option, amount, destination }: FoodOptionRowProps): ReactNode {
+export const FoodOptionRow = memo(function FoodOptionRow({
+  option,
+  amount,
+  destination,
+}: FoodOptionRowProps): ReactNode {
   const { food, lastEntry } = option;
   const openFood = useOpenFood();
   const getAmountWarning = useAmountWarning();
@@ -53,4 +57,4 @@ export function FoodOptionRow({ option, amount, destination }: FoodOptionRowProp
       onAdd={addFood}
     />
   );
-}
+});

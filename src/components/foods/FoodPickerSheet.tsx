@@ -14,7 +14,8 @@ import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { getFoodIcon } from './foodIcon';
 
-const MAX_ROW_COUNT = 8;
+const MAX_ROW_COUNT = 7;
+const ROW_HEIGHT = 57;
 
 interface FoodChoicesProps {
   result: SearchResult;
@@ -27,7 +28,7 @@ interface FoodPickerSheetProps extends Pick<FoodChoicesProps, 'onResult'> {
 
 function FoodChoices({ result, onResult }: FoodChoicesProps): ReactNode {
   const { t } = useTranslation();
-  const { getFoodDescription } = useFoodLabels();
+  const { getEnergyDensityLabel } = useFoodLabels();
   const { loadedSections } = useFoodSections(result);
   const options = loadedSections?.sections
     .flatMap((section) => section.options)
@@ -35,11 +36,13 @@ function FoodChoices({ result, onResult }: FoodChoicesProps): ReactNode {
 
   if (options?.length === 0) {
     return (
-      <EmptyState
-        icon="search-outline"
-        title={t('addEntry.noMatch')}
-        message={t('addEntry.phrase.noMatchMessage')}
-      />
+      <View>
+        <EmptyState
+          icon="search-outline"
+          title={t('addEntry.noMatch')}
+          message={t('addEntry.phrase.noMatchMessage')}
+        />
+      </View>
     );
   }
   return options
@@ -49,7 +52,9 @@ function FoodChoices({ result, onResult }: FoodChoicesProps): ReactNode {
         key={option.food.id}
         icon={getFoodIcon(option.food)}
         title={option.food.name}
-        subtitle={getFoodDescription(option.food)}
+        subtitle={[option.food.brand, getEnergyDensityLabel(option.food)]
+          .filter(Boolean)
+          .join(' · ')}
         onPress={() => onResult(option)}
       />
     ));
@@ -74,5 +79,5 @@ export function FoodPickerSheet({ item, onResult }: FoodPickerSheetProps): React
 
 const styles = StyleSheet.create({
   // A constant height keeps the field in position while the number of rows changes.
-  choices: { minHeight: MAX_ROW_COUNT * 57 },
+  choices: { minHeight: MAX_ROW_COUNT * ROW_HEIGHT },
 });

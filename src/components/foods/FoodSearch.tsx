@@ -28,6 +28,7 @@ export function FoodSearch({ destination, initialText, onTextChange }: FoodSearc
   const { text, setText, result } = useFoodSearch(slot?.meal ?? null, initialText);
   const [submittedQuery, setSubmittedQuery] = useState<string | null>(null);
   const quickEntry = slot && parseQuickEntry(text);
+  const isSubmitted = submittedQuery === result?.query;
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -39,13 +40,13 @@ export function FoodSearch({ destination, initialText, onTextChange }: FoodSearc
     setSubmittedQuery(text.trim());
   }
 
-  function renderEmptyState(query: string): ReactElement | null {
-    if (quickEntry) return null;
+  function renderEmptyState(foodText: string): ReactElement | null {
+    if (quickEntry || (isSubmitted && foodText !== '')) return null;
     return (
       <EmptyState
         icon="search-outline"
-        title={t(query === '' ? 'addEntry.start' : 'addEntry.noMatch')}
-        message={t(query === '' ? 'addEntry.startMessage' : 'addEntry.noMatchMessage')}
+        title={t(foodText === '' ? 'addEntry.start' : 'addEntry.noMatch')}
+        message={t(foodText === '' ? 'addEntry.startMessage' : 'addEntry.noMatchMessage')}
       />
     );
   }
@@ -53,7 +54,7 @@ export function FoodSearch({ destination, initialText, onTextChange }: FoodSearc
   const onlineSection = result && (
     <OnlineSearchSection
       query={result.foodText}
-      isSubmitted={submittedQuery === result.query}
+      isSubmitted={isSubmitted}
       destination={destination}
       onSubmit={submitQuery}
     />
@@ -81,6 +82,7 @@ export function FoodSearch({ destination, initialText, onTextChange }: FoodSearc
           result={result}
           destination={destination}
           renderEmptyState={renderEmptyState}
+          revealsFooter={isSubmitted}
           footer={
             <>
               {!quickEntry && onlineSection}

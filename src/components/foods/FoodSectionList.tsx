@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { useReducedMotion } from '../../context/ReducedMotionContext';
 import { useFoodSections } from '../../hooks/useFoodSections';
 import type { FoodDestination } from '../../navigation/routes';
 import type { FoodOption, FoodSection, SectionId } from '../../services/search/foodSections';
@@ -22,9 +23,11 @@ type ListItem =
 interface FoodSectionListProps {
   result: SearchResult;
   destination: FoodDestination;
-  /** Receives the query whose sections are empty. */
-  renderEmptyState(query: string): ReactElement | null;
+  /** Receives the text for which no food was found. */
+  renderEmptyState(foodText: string): ReactElement | null;
   footer?: ReactNode;
+  /** The list scrolls to its footer when this becomes true. */
+  revealsFooter?: boolean;
 }
 
 function flattenSection({ sectionId, options, hasMore }: FoodSection): ListItem[] {
@@ -40,17 +43,26 @@ function flattenSection({ sectionId, options, hasMore }: FoodSection): ListItem[
 }
 
 export function FoodSectionList(props: FoodSectionListProps): ReactNode {
-  const { result, destination, renderEmptyState, footer } = props;
+  const { result, destination, renderEmptyState, footer, revealsFooter } = props;
   const { t } = useTranslation();
   const { loadedSections, expandSection } = useFoodSections(result);
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<ListItem>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [loadedSections?.query]);
 
+  useEffect(() => {
+    const list = listRef.current;
+    const itemCount = list?.props.data?.length ?? 0;
+    if (!list || !revealsFooter || itemCount === 0) return;
+    const offset = list.getLayout(itemCount - 1)?.y ?? 0;
+    list.scrollToOffset({ offset, animated: !isMotionReduced });
+  }, [revealsFooter, isMotionReduced]);
+
   if (!loadedSections) return null;
-  const { query, amount, sections } = loadedSections;
+  const { foodText, amount, sections } = loadedSections;
 
   function getSectionTitle(sectionId: SectionId): string {
     if (sectionId !== 'usual') return t(`addEntry.sections.${sectionId}`);
@@ -90,7 +102,7 @@ export function FoodSectionList(props: FoodSectionListProps): ReactNode {
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      ListEmptyComponent={renderEmptyState(query)}
+      ListEmptyComponent={renderEmptyState(foodText)}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

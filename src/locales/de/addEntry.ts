@@ -42,7 +42,7 @@ export const addEntry: typeof en.addEntry = {
     quantity: 'Menge unklar. Wähl die Menge.',
   },
   phrase: {
-    tip: 'Tipp eine ganze Mahlzeit ein, etwa „2 Eier, 0,2 l Milch, Banane“, oder nur ihre Kalorien.',
+    tip: 'Tipp eine ganze Mahlzeit ein, etwa „2\u00A0Eier, 0,2\u00A0l Milch, Banane“, oder nur ihre Kalorien.',
     total: 'Zusammen · {{kcal}}',
     editHint: 'Tipp auf eine Zeile, um sie zu ändern.',
     addAll: 'Alle hinzufügen',

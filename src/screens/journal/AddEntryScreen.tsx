@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FoodSearch } from '../../components/foods/FoodSearch';
@@ -26,7 +26,8 @@ export function AddEntryScreen({ route, navigation }: AppScreenProps<'AddEntry'>
   // The search text and the form live here, so they survive a visit to another tab.
   const [searchText, setSearchText] = useState('');
   const { form, saveEntry } = useQuickEntryForm(slot);
-  const destination = { kind: 'meal', slot } as const;
+  // A stable object lets the food rows skip the render that a keystroke causes here.
+  const destination = useMemo(() => ({ kind: 'meal', slot }) as const, [slot]);
 
   function selectTab(selectedTab: AddEntryTab): void {
     if (selectedTab === 'scan') navigation.navigate('Scanner', { destination });

@@ -45,6 +45,15 @@ const TRAILING_COUNT_PATTERN = new RegExp(
   'i',
 );
 
+function isKnownUnit(text: string): boolean {
+  return (findMeasureUnit(text) ?? findTypedServingUnit(text)) !== undefined;
+}
+
+/** Such a word can be the user's own serving ("2 jars oats") or part of a name ("1 oat milk"). */
+export function hasUnknownUnit({ unitText }: TypedAmount): boolean {
+  return unitText !== null && !isKnownUnit(unitText);
+}
+
 function createReading(
   quantityText = '',
   unitText: string | null = null,
@@ -80,8 +89,7 @@ function listTrailingReadings(text: string): TypedAmount[] {
   const countMatch = TRAILING_COUNT_PATTERN.exec(text);
   if (countMatch) return [createReading(countMatch[2] ?? countMatch[3], null, countMatch[1])];
   const [, foodText, quantityText, unitText] = TRAILING_UNIT_PATTERN.exec(text) ?? [];
-  const hasKnownUnit = unitText && (findMeasureUnit(unitText) ?? findTypedServingUnit(unitText));
-  return hasKnownUnit ? [createReading(quantityText, unitText, foodText)] : [];
+  return unitText && isKnownUnit(unitText) ? [createReading(quantityText, unitText, foodText)] : [];
 }
 
 /** Lists the readings of `text`, the most likely first. Its words are separated by single spaces. */

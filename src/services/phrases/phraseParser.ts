@@ -1,7 +1,7 @@
 import type { SearchHit } from '../search/indexTypes';
 import type { LocalFoodIndex, LocalHits } from '../search/LocalFoodIndex';
 import { splitWords } from '../search/searchWords';
-import { listAmountReadings, type TypedAmount } from './amountParser';
+import { hasUnknownUnit, listAmountReadings, type TypedAmount } from './amountParser';
 
 /** The text that describes one food, with the hits for its `foodText`. */
 export interface PhrasePart extends LocalHits {
@@ -26,6 +26,7 @@ function hasCompleteHit(part: PhrasePart): boolean {
 function parseAmountPart(text: string, foodIndex: LocalFoodIndex): PhrasePart | undefined {
   const parts: PhrasePart[] = [];
   for (const amount of listAmountReadings(text)) {
+    if (hasUnknownUnit(amount) && parts.some((part) => hasHit(part))) continue;
     const { foodText } = amount;
     const part = { text, amount, foodText, ...foodIndex.findHits(foodText) };
     if (hasCompleteHit(part)) return part;

@@ -8,7 +8,8 @@ const KCAL_UNIT = '\\s?(?:k?cals?|calories|kalorien)';
 // The unit may be half typed, so the offer does not flicker.
 const NUMBER_ONLY_PATTERN = new RegExp(`^(${NUMBER})(?:${KCAL_UNIT}|\\s?kca?)?$`, 'i');
 const LABEL_LAST_PATTERN = new RegExp(`^(${NUMBER})${KCAL_UNIT}\\s+(.+)$`, 'i');
-const LABEL_FIRST_PATTERN = new RegExp(`^(.+?),?\\s+(${NUMBER})${KCAL_UNIT}$`, 'i');
+// After a label, a space is no digit grouping: "Menu 2 800 kcal" has 800 kcal.
+const LABEL_FIRST_PATTERN = new RegExp(`^(.*[^\\s,]),?\\s+(${NUMBER})${KCAL_UNIT}$`, 'i');
 
 function splitKcalAndLabel(text: string): { kcalText?: string; label?: string } {
   const leadingMatch = NUMBER_ONLY_PATTERN.exec(text) ?? LABEL_LAST_PATTERN.exec(text);

@@ -7,8 +7,9 @@ const UNEDITED_START_LENGTH = 4;
 
 /** Correctly spelled foods that the built-in data may lack: "Schorle" is not a typo of "Scholle". */
 const UNCORRECTED_WORDS = new Set(
-  splitWords(`bowle brause chai cheerios crepe dosa grits grog harzer knödel lassi latte matcha
-    milka monster paella poke quark quorn roti schorle seitan skittles skyr sprotten trifle`),
+  splitWords(`bowle brause chai cheerios crepe döner dosa grits grog gyros harzer knödel lassi latte
+    matcha milka monster paella pasty poke quark quorn roti schorle seitan skittles skyr sprotten
+    trifle`),
 );
 
 function collapseDoubleLetters(word: string): string {
@@ -43,9 +44,11 @@ export class SpellingDictionary {
     this.wordsByKey.fetch(collapseDoubleLetters(word), () => []).push(word);
   }
 
-  listCorrections(word: string): string[] {
+  listCorrections(word: string, stem: string): string[] {
     if (isNumericWord(word) || UNCORRECTED_WORDS.has(word)) return [];
-    const sameKeyWords = this.listWordsWithKeyOf(word);
+    const sameKeyWords = [...new Set([word, stem])].flatMap((form) =>
+      this.listWordsWithKeyOf(form),
+    );
     if (sameKeyWords.length > 0 || word.length < MIN_WORD_LENGTHS.omission) return sameKeyWords;
 
     const nearestWords = [

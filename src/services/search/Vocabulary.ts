@@ -53,7 +53,7 @@ export class Vocabulary {
   }
 
   matchMisspelledWord(word: string): WordMatches {
-    const corrections = this.spellingDictionary.listCorrections(word);
+    const corrections = this.spellingDictionary.listCorrections(word, getStem(word, this.language));
     const matches = corrections.flatMap((correction) => [...this.matchWord(correction)]);
     // Of two matches for a term, the map keeps the later one.
     return new Map(matches.sort(([, first], [, second]) => first.coverage - second.coverage));

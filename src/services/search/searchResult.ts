@@ -2,7 +2,7 @@ import { listFoodUsage } from '../../database/foodUsageRepository';
 import type { Database } from '../../database/tables';
 import { toLocalDate } from '../../domain/dates';
 import type { Language, LocalDate, Meal } from '../../domain/types';
-import type { TypedAmount } from '../phrases/amountParser';
+import { hasUnknownUnit, type TypedAmount } from '../phrases/amountParser';
 import { matchPhraseParts, type PhraseItem } from '../phrases/phraseMatcher';
 import { parsePart, parsePhrase, type PhrasePart } from '../phrases/phraseParser';
 import { parseQuickEntry } from '../phrases/quickEntryParser';
@@ -27,7 +27,7 @@ function createResult(query: string, details: Partial<SearchResult>): SearchResu
 }
 
 function createSingleFoodResult(query: string, part: PhrasePart): SearchResult {
-  const { foodText, amount, storedHits, catalogHits } = part;
+  const { amount, storedHits, catalogHits } = part;
   const sections: RankedSection[] = [
     { sectionId: 'stored', foodIds: storedHits.map((hit) => hit.foodId) },
     {
@@ -35,6 +35,8 @@ function createSingleFoodResult(query: string, part: PhrasePart): SearchResult {
       foodIds: catalogHits.map((hit) => hit.foodId),
     },
   ];
+  const foodText =
+    amount && hasUnknownUnit(amount) ? `${amount.unitText} ${part.foodText}` : part.foodText;
   return createResult(query, { foodText, amount, sections });
 }
 
@@ -46,20 +48,23 @@ export async function runLocalSearch(
   meal: Meal | null,
 ): Promise<SearchResult> {
   const { database, clock } = store;
-  if (query === '') {
-    const today = toLocalDate(clock.getNow());
-    return createResult(query, { sections: await rankSuggestions(database, today, meal) });
+
+  async function suggestFoods(amount: TypedAmount | null): Promise<SearchResult> {
+    const sections = await rankSuggestions(database, toLocalDate(clock.getNow()), meal);
+    return createResult(query, { foodText: '', amount, sections });
   }
 
+  if (query === '') return suggestFoods(null);
   const foodIndex = await loadFoodIndex(store, language);
   const text = query.replace(/\s+/g, ' ');
-  if (meal === null || parseQuickEntry(text)) {
-    return createSingleFoodResult(query, parsePart(text, foodIndex));
+  const isSingleFood = meal === null || parseQuickEntry(text) !== null;
+  const parts = isSingleFood ? [parsePart(text, foodIndex)] : parsePhrase(text, foodIndex);
+  const [part] = parts;
+  if (part && parts.length === 1) {
+    return part.foodText === '' ? suggestFoods(part.amount) : createSingleFoodResult(query, part);
   }
-  const parts = parsePhrase(text, foodIndex);
-  if (parts[0] && parts.length === 1) return createSingleFoodResult(query, parts[0]);
   return createResult(query, {
-    foodText: parts.some((part) => part.amount) ? '' : query,
+    foodText: parts.some(({ amount }) => amount) ? '' : query,
     phraseItems: await matchPhraseParts(database, parts, language),
   });
 }
