@@ -150,12 +150,11 @@ describe('failures', () => {
   });
 
   test('a hit whose product no longer exists offers to create the food', async () => {
-    const { foodLookup } = await searchOnline('barista');
-    foodLookup.products = [];
-    await pressButton(/^Barista oat drink/);
+    await searchOnline('discontinued');
+    await pressButton('Discontinued rye crisps');
     await pressButton('Create food with this barcode');
 
-    expect(getField('Barcode')).toHaveDisplayValue('4099900000024');
+    expect(getField('Barcode')).toHaveDisplayValue('4099900000048');
   });
 });
 

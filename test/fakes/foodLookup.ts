@@ -9,12 +9,13 @@ import {
   mapProductResponse,
   mapSearchResponse,
 } from '../../src/services/openFoodFacts/productMapper';
-import { PRODUCTS } from './products';
+import { PRODUCTS, STALE_HIT } from './products';
 
-/** It ignores abort signals, so that a cancelled request still delivers its late response. */
+/**
+ * A barcode outside `PRODUCTS` is a miss. Abort signals are ignored, so that a cancelled request
+ * still delivers its late response.
+ */
 export interface FakeFoodLookup extends FoodLookup {
-  /** Any other barcode is a miss. */
-  products: typeof PRODUCTS;
   delayMs: number;
   /** Fails every request. A timeout takes as long as the real one. */
   failure: LookupErrorReason | null;
@@ -32,18 +33,17 @@ export function createFakeFoodLookup(): FakeFoodLookup {
   }
 
   const lookup: FakeFoodLookup = {
-    products: PRODUCTS,
     delayMs: 0,
     failure: null,
     requests: [],
     async findByBarcode(barcode, { language }) {
       await simulateRequest(barcode);
-      const product = lookup.products.find(({ code }) => code === barcode);
+      const product = PRODUCTS.find(({ code }) => code === barcode);
       return mapProductResponse({ code: barcode, product }, language);
     },
     async searchProducts(query, pageNumber, { language }) {
       await simulateRequest(query);
-      const matches = lookup.products.filter((product) =>
+      const matches = [...PRODUCTS, STALE_HIT].filter((product) =>
         product.product_name.toLowerCase().includes(query.toLowerCase()),
       );
       const startIndex = (pageNumber - 1) * SEARCH_PAGE_SIZE;

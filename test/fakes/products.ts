@@ -40,6 +40,9 @@ const YOGURTS = YOGURT_BRANDS.flatMap((brands, brandIndex) =>
   })),
 );
 
+/** The search index lags, so it can list a product that a barcode request no longer finds. */
+export const STALE_HIT = { code: '4099900000048', product_name: 'Discontinued rye crisps' };
+
 export const PRODUCTS = [
   {
     code: BARCODES.granola,

@@ -77,7 +77,7 @@ test('Scanner miss without a camera', async ({ preview, t, captureScreen }) => {
 
 test('Online results', async ({ page, preview, t, captureScreen }) => {
   await openOnlineSearch(preview, 'oat');
-  await preview.getButton(/^Honey oat flapjack/).waitFor();
+  await preview.getButton(/^Honey oat flapjack/).scrollIntoViewIfNeeded();
   await captureScreen('online-results');
   await preview.tapButton(t('lookup.online.productMenu', { name: 'Barista oat drink' }));
   await captureScreen('online-result-menu');
@@ -88,6 +88,28 @@ test('Online results', async ({ page, preview, t, captureScreen }) => {
   await submitOnlineSearch(preview, 'xyzzy');
   await page.getByText(t('lookup.online.noHits')).waitFor();
   await captureScreen('online-no-hits');
+});
+
+test('Online result without a product', async ({ preview, t, captureScreen }) => {
+  await openOnlineSearch(preview, 'discontinued', 'lookup=slow');
+  await preview.tapButton('Discontinued rye crisps');
+  await captureScreen('online-result-loading');
+  await preview.getButton(t('lookup.createFood')).waitFor();
+  await captureScreen('online-result-miss');
+});
+
+test('Online lookup off', async ({ page, preview, t, captureScreen }) => {
+  await preview.openApp('?data=empty');
+  await preview.openTab('Settings');
+  await page.getByRole('switch', { checked: true }).tap();
+  await preview.openTab('Journal');
+  await preview.openAddEntry();
+  await page.getByRole('searchbox').fill('flapjack');
+  await page.getByText(t('lookup.failures.disabled')).waitFor();
+  await captureScreen('online-lookup-off');
+  await preview.selectOption(t('addEntry.tabs.scan'));
+  await preview.tapButton('Known');
+  await captureScreen('scanner-lookup-off');
 });
 
 test('Online search timeout', async ({ preview, t, captureScreen }) => {

@@ -77,11 +77,17 @@ export function OnlineResults({ query, destination }: OnlineResultsProps): React
       {(status === 'timeout' || status === 'unavailable') && (
         <OnlineSearchFailure reason={status} onRetry={loadNextPage} />
       )}
-      <Touchable role="link" onPress={() => openUrl(OPEN_FOOD_FACTS_WEBSITE)} style={styles.credit}>
-        <Caption align="center" style={styles.creditText}>
-          {t('lookup.online.credit')}
-        </Caption>
-      </Touchable>
+      {hits.length > 0 && (
+        <Touchable
+          role="link"
+          onPress={() => openUrl(OPEN_FOOD_FACTS_WEBSITE)}
+          style={styles.credit}
+        >
+          <Caption align="center" style={styles.creditText}>
+            {t('lookup.online.credit')}
+          </Caption>
+        </Touchable>
+      )}
     </View>
   );
 }
