@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import type { CameraPermission } from '../../src/services/device/CameraService';
 import { BARCODES } from '../fakes/products';
 import { fillField, getField, pressButton, pressControl, waitUntilIdle } from './app';
-import { renderScanner, scanBarcode } from './scanning';
+import { CREATE_FOOD, renderScanner, scanBarcode } from './scanning';
 
 async function renderWithPermission(permission: CameraPermission) {
   const { services } = await renderScanner({}, ({ camera }) => {
@@ -146,7 +146,7 @@ describe('Food Edit’s barcode field', () => {
   async function scanIntoNewFood() {
     const { services } = await renderScanner();
     await scanBarcode(services, BARCODES.unknown);
-    await pressButton('Create food with this barcode');
+    await pressButton(CREATE_FOOD);
     await fillField('Name', 'Rice cakes');
     await pressButton('Scan barcode');
     await scanBarcode(services, '042563008123');

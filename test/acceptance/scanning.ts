@@ -2,6 +2,8 @@ import { act } from '@testing-library/react-native';
 import type { FakeCamera } from '../fakes/camera';
 import { pressButton, renderApp, waitUntilIdle } from './app';
 
+export const CREATE_FOOD = 'Create food with this barcode';
+
 /** Starts the app and opens the scanner from the Journal header. */
 export async function renderScanner(...options: Parameters<typeof renderApp>) {
   const app = await renderApp(...options);

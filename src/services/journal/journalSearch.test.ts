@@ -32,10 +32,11 @@ test('a blank query lists every entry, newest first', async () => {
   ]);
 });
 
+test.each(['musli', 'muesli', 'MÜSLI'])('"%s" finds "Müsli"', async (query) => {
+  expect(await searchLabels(buildJournal('Müsli', 'Toast'), query)).toEqual(['Müsli']);
+});
+
 test.each([
-  ['musli', 'Müsli'],
-  ['muesli', 'Müsli'],
-  ['MÜSLI', 'Müsli'],
   ['apfel', 'Äpfel'],
   ['weissbrot', 'Weißbrot'],
   ['%', 'Milch 3,5 %'],
