@@ -54,7 +54,7 @@ test('An incomplete food from an online result', async ({ page, preview, t, capt
   await preview.openApp('?data=empty');
   await preview.openTab('Foods');
   await preview.fillField(t('addEntry.searchPlaceholder'), 'flapjack');
-  await page.keyboard.press('Enter');
+  await page.getByText(t('lookup.online.submit', { query: 'flapjack' })).tap();
   await menuButton.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen('foods-online-results');
   await menuButton.tap();

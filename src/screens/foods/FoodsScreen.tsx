@@ -61,7 +61,6 @@ export function FoodsScreen(): ReactNode {
           label={t('addEntry.searchPlaceholder')}
           value={filter.query}
           onChangeText={(query) => changeFilter({ ...filter, query })}
-          onSubmitEditing={() => setIsSubmitted(true)}
         />
       </View>
       {/* On a narrow screen or with large text, the groups scroll instead of wrapping. */}
