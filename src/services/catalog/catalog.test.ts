@@ -65,14 +65,14 @@ test('a slice of pizza is a "Stück" in German', () => {
 });
 
 test('the data is not loaded for an entry without a built-in food', () => {
-  const loadData = jest.fn(() => ({}));
+  const evaluateDataModule = jest.fn(() => ({}));
   jest.isolateModules(() => {
-    jest.doMock('./builtInFoods.json', loadData);
+    jest.doMock('./builtInFoods.json', evaluateDataModule);
     jest.requireActual('./catalog').localizeEntry(buildQuickEntry({ foodId: 'food-1' }), 'de');
   });
   jest.dontMock('./builtInFoods.json');
 
-  expect(loadData).not.toHaveBeenCalled();
+  expect(evaluateDataModule).not.toHaveBeenCalled();
 });
 
 test.each([
