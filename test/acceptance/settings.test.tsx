@@ -1,6 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { Linking, StyleSheet } from 'react-native';
 import { readSettings } from '../../src/database/settingsRepository';
+import { de } from '../../src/locales/de';
+import { en } from '../../src/locales/en';
 import { buildFood, buildFoodEntry } from '../builders';
 import { configureDevice, GERMAN } from '../fakes/device';
 import type { SeedData } from '../seedData';
@@ -35,6 +37,18 @@ async function chooseSetting(title: string, option: string) {
   await selectOption(new RegExp(`^${option}`));
 }
 
+function listTexts(section: object | string): string[] {
+  return typeof section === 'string' ? [section] : Object.values(section).flatMap(listTexts);
+}
+
+/** Returns the visible texts and accessibility labels that exist only in the English locale. */
+function listEnglishLabels() {
+  const [englishTexts, germanTexts] = [en, de].map((locale) => new Set(listTexts(locale)));
+  return [...screen.getAllByText(/./), ...screen.getAllByLabelText(/./)]
+    .flatMap(({ props }) => [props.children, props.accessibilityLabel, props['aria-label']])
+    .filter((text) => englishTexts.has(text) && !germanTexts.has(text));
+}
+
 function listBackgroundColors() {
   return screen.root
     .findAll((element) => typeof element.type === 'string')
@@ -43,6 +57,7 @@ function listBackgroundColors() {
 
 test('acceptance check 12: after switching to dark and German, every tab is dark and German', async () => {
   await openSettings(buildSteadyJournal(7));
+  expect(listEnglishLabels()).toContain('Preferences');
   await chooseSetting('Theme', 'Dark');
   await pressButton('Close');
   await chooseSetting('Language', 'Deutsch');
@@ -57,6 +72,7 @@ test('acceptance check 12: after switching to dark and German, every tab is dark
     await openTab(tab);
     const [heading] = screen.getAllByRole('heading', { name: title });
     expect(within(heading).getByText(title)).toHaveStyle(DARK_THEME_TEXT);
+    expect(listEnglishLabels()).toEqual([]);
   }
   const backgroundColors = listBackgroundColors();
   expect(backgroundColors).toContain('#000000');
@@ -183,7 +199,7 @@ describe('About', () => {
     await pressButton('About Tarebook, 3.2.1');
   });
 
-  test('it shows the version, licence, privacy statement and data credits', () => {
+  test('it shows the version, license, privacy statement and data credits', () => {
     for (const text of ['Version 3.2.1', 'MIT License', /stays on this phone/, /ODbL/, /SR24/]) {
       expect(screen.getByText(text)).toBeVisible();
     }

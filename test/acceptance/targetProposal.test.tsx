@@ -54,27 +54,32 @@ async function giveAnswers(answers: Answer[]) {
   }
 }
 
-test('"Set a target" leads to a proposal that the Journal then uses', async () => {
-  await renderApp();
-  await pressButton('Set a target');
-  await pressButton(/^Help me choose/);
-  await giveAnswers(LOSS_ANSWERS);
-  await pressButton('Use these targets');
-  await pressButton('Back');
+describe('from "Set a target"', () => {
+  async function confirmLossProposal() {
+    await pressButton(/^Help me choose/);
+    await giveAnswers(LOSS_ANSWERS);
+    await pressButton('Use these targets');
+  }
 
-  expect(screen.getByLabelText('2,210 kcal left')).toBeVisible();
-});
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton('Set a target');
+  });
 
-test('a confirmed proposal replaces the text in the Targets form', async () => {
-  await renderApp();
-  await pressButton('Set a target');
-  await fillField('Every day', '1500');
-  await pressButton(/^Help me choose/);
-  await giveAnswers(LOSS_ANSWERS);
-  await pressButton('Use these targets');
+  test('the Journal uses a confirmed proposal', async () => {
+    await confirmLossProposal();
+    await pressButton('Back');
 
-  expect(getField('Every day')).toHaveDisplayValue('2210');
-  expect(getField('Protein')).toHaveDisplayValue('128');
+    expect(screen.getByLabelText('2,210 kcal left')).toBeVisible();
+  });
+
+  test('a confirmed proposal replaces the text in the Targets form', async () => {
+    await fillField('Every day', '1500');
+    await confirmLossProposal();
+
+    expect(getField('Every day')).toHaveDisplayValue('2210');
+    expect(getField('Protein')).toHaveDisplayValue('128');
+  });
 });
 
 test('cancelling at the result changes nothing', async () => {
@@ -140,6 +145,15 @@ test('a measured expenditure replaces the formula and its two questions', async 
 
   expect(screen.getByText(/^Measured from your journal/)).toBeVisible();
   expect(screen.getByText('2,000')).toBeVisible();
+});
+
+test('closing the expenditure sheet returns to the result', async () => {
+  await openProposal();
+  await giveAnswers(LOSS_ANSWERS);
+  await pressButton(/^You burn about 2,760 kcal/);
+  await pressButton('Done');
+
+  expect(screen.getByText('2,210')).toBeVisible();
 });
 
 test('a weekday pattern is kept by default', async () => {

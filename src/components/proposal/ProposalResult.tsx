@@ -1,9 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WEIGHT_GOAL_ICONS } from '../../constants/proposalIcons';
 import { useFormatter } from '../../context/PreferencesContext';
-import type { ExpenditureEstimate } from '../../domain/expenditure';
-import { getWeightGoal } from '../../domain/proposalQuestions';
 import {
   hasWeekdayPattern,
   MIN_BODY_MASS_INDEX,
@@ -12,16 +9,15 @@ import {
   type ProposalInput,
 } from '../../domain/targetProposal';
 import type { Targets } from '../../domain/types';
-import { useExpenditureLabels } from '../../hooks/useExpenditureLabels';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
+import type { ExpenditureReport } from '../../services/journal/expenditureReport';
 import { saveProposal } from '../../services/journal/proposalWrites';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { RowGroup } from '../ui/RowGroup';
 import { ScreenBody } from '../ui/ScreenBody';
+import { ProposalBreakdown } from './ProposalBreakdown';
 import { ProposalRings } from './ProposalRings';
 import { StepLayout } from './StepLayout';
 import { WeekdayPatternCard } from './WeekdayPatternCard';
@@ -29,17 +25,15 @@ import { WeekdayPatternCard } from './WeekdayPatternCard';
 interface ProposalResultProps {
   /** Null if the questions ended early, which they do for someone under 18. */
   input: ProposalInput | null;
-  /** The measured expenditure that `input` is based on. */
-  estimate: ExpenditureEstimate | null;
+  report: ExpenditureReport;
   currentTargetsKcal: readonly number[];
   onClose(): void;
 }
 
 export function ProposalResult(props: ProposalResultProps): ReactNode {
-  const { input, estimate, currentTargetsKcal, onClose } = props;
+  const { input, report, currentTargetsKcal, onClose } = props;
   const { t } = useTranslation();
   const { formatKcal, formatNumber } = useFormatter();
-  const { getRangeLabel, getWeeklyRateLabel, getKcalDifferenceLabel } = useExpenditureLabels();
   const { showSuccessToast } = useToast();
   const storeProposal = useStoreMutation(saveProposal, { tables: ['targetSets', 'settings'] });
   const [isPatternKept, setIsPatternKept] = useState(true);
@@ -63,8 +57,7 @@ export function ProposalResult(props: ProposalResultProps): ReactNode {
     );
   }
 
-  const { targets, meanKcal, weeklyChangeKg, limit } = proposal;
-  const goal = getWeightGoal(weeklyChangeKg);
+  const { targets, limit } = proposal;
   return (
     <StepLayout
       title={t('proposal.result.title')}
@@ -86,24 +79,11 @@ export function ProposalResult(props: ProposalResultProps): ReactNode {
         />
       )}
       <ProposalRings proposal={proposal} expenditureKcal={input.expenditureKcal} />
-      <RowGroup>
-        <ListRow
-          icon="flame-outline"
-          title={t('expenditure.title')}
-          subtitle={
-            estimate
-              ? t('proposal.result.measured', { range: getRangeLabel(estimate) })
-              : t('proposal.result.formula')
-          }
-          detail={formatKcal(input.expenditureKcal)}
-        />
-        <ListRow
-          icon={WEIGHT_GOAL_ICONS[goal]}
-          title={t(`proposal.goals.${goal}`)}
-          subtitle={goal === 'maintain' ? undefined : getWeeklyRateLabel(weeklyChangeKg)}
-          detail={getKcalDifferenceLabel(input.expenditureKcal, meanKcal)}
-        />
-      </RowGroup>
+      <ProposalBreakdown
+        proposal={proposal}
+        expenditureKcal={input.expenditureKcal}
+        report={report}
+      />
       {hasWeekdayPattern(currentTargetsKcal) && (
         <WeekdayPatternCard
           targetsKcal={targets.targetsKcal}

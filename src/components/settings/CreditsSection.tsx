@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { OPEN_FOOD_FACTS_WEBSITE } from '../../constants/lookup';
-import { useToast } from '../../hooks/useToast';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -16,11 +15,7 @@ const CREDITS = [
 
 export function CreditsSection(): ReactNode {
   const { t } = useTranslation();
-  const { showErrorToast } = useToast();
-
-  function openWebsite(url: string): Promise<void> {
-    return Linking.openURL(url).catch(() => showErrorToast(t('about.linkFailed', { url })));
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <>
@@ -33,7 +28,7 @@ export function CreditsSection(): ReactNode {
             title={name}
             subtitle={t(`about.credits.${key}`)}
             trailingIcon="open-outline"
-            onPress={() => openWebsite(url)}
+            onPress={() => openUrl(url)}
           />
         ))}
       </RowGroup>

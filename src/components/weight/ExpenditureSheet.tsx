@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/layout';
 import { useFormatter } from '../../context/PreferencesContext';
 import type { ExpenditureEstimate } from '../../domain/expenditure';
 import {
@@ -84,12 +85,16 @@ function CoverageDetails({ coverage }: CoverageDetailsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
+      <Notice message={t('expenditure.requirements')} />
       {COVERAGE_MEASURES.map((measure) => {
         const label = t(`expenditure.coverage.${measure}`);
         const [current, required] = [coverage[measure], REQUIRED_COVERAGE[measure]];
         return (
-          <View key={measure}>
-            <ListRow title={label} detail={t('expenditure.coverageCount', { current, required })} />
+          <View key={measure} style={styles.measure}>
+            <View accessible style={styles.measureLabels}>
+              <AppText weight="medium">{label}</AppText>
+              <Caption>{t('expenditure.coverageCount', { current, required })}</Caption>
+            </View>
             <LinearProgress
               label={label}
               fraction={current / required}
@@ -98,7 +103,6 @@ function CoverageDetails({ coverage }: CoverageDetailsProps): ReactNode {
           </View>
         );
       })}
-      <Notice message={t('expenditure.requirements')} />
     </>
   );
 }
@@ -120,3 +124,13 @@ export function ExpenditureSheet({ report }: ExpenditureSheetProps): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  measure: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  measureLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -9,7 +9,7 @@ export const about: typeof en.about = {
     title: 'Datenschutz',
     storage: {
       title: 'Dein Tagebuch bleibt auf diesem Handy',
-      text: 'Tarebook lädt nichts davon hoch. Wohin ein Export geht, bestimmst du.',
+      text: 'Tarebook lädt nichts davon hoch. Wohin ein Export geht, bestimmst du. Das Backup eines iPhones enthält es, sofern du Tarebook nicht ausnimmst.',
     },
     tracking: {
       title: 'Kein Konto, keine Werbung, kein Tracking',
@@ -20,7 +20,7 @@ export const about: typeof en.about = {
       text: 'Wenn du scannst oder online suchst, geht der Barcode oder Suchtext an Open Food Facts. Wie jede Website sieht der Dienst deine IP-Adresse.',
     },
   },
-  licence: {
+  license: {
     title: 'Lizenz',
     name: 'MIT-Lizenz',
     text: '© 2027 Die Tarebook-Mitwirkenden. Frei und quelloffen: Du darfst die App nutzen, ändern und weitergeben. Sie kommt ohne Gewähr und ersetzt keinen ärztlichen Rat.',

@@ -14,7 +14,7 @@ export const expenditure: typeof en.expenditure = {
     weighedWeekCount_other: 'Messungen fehlen',
   },
   missingHint: {
-    dayCount: 'Essen und Gewicht eintragen',
+    dayCount: 'mit Daten nötig',
     loggedDayCount: 'mit Einträgen nötig',
     weighedWeekCount: 'einmal pro Woche wiegen reicht',
   },
@@ -25,9 +25,9 @@ export const expenditure: typeof en.expenditure = {
   },
   coverageCount: '{{current}} von {{required}}',
   requirements:
-    'Tarebook kann ihn aus deinem Tagebuch berechnen. Dafür braucht es die letzten drei Wochen, mit vier erfassten Tagen und einem Gewicht pro Woche. Das Essen von heute zählt ab morgen.',
+    'Tarebook kann deinen Verbrauch aus dem Tagebuch berechnen. Dafür braucht es die letzten drei Wochen, mit vier erfassten Tagen und einem Gewicht pro Woche. Das Essen von heute zählt ab morgen.',
   implausible: 'Unklar',
-  implausibleHint: 'Essen und Gewicht passen nicht zusammen',
+  implausibleHint: 'Einträge prüfen',
   implausibleMessage:
     'Essen und Gewicht ergeben keinen realistischen Wert. Prüfe die letzten acht Wochen auf fehlende Mahlzeiten und Tippfehler.',
   intake: 'Im Schnitt gegessen',

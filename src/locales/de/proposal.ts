@@ -1,8 +1,8 @@
 import type { en } from '../en';
 
 export const proposal: typeof en.proposal = {
-  title: 'Hilf mir wählen',
-  invitation: 'Ein paar Fragen, dann ein Vorschlag',
+  title: 'Ziele vorschlagen',
+  invitation: 'Anhand weniger Fragen',
   progress: 'Schritt {{current}} von {{total}}',
   continue: 'Weiter',
   questions: {
@@ -18,7 +18,7 @@ export const proposal: typeof en.proposal = {
     sex: 'Die Formel für den Energiebedarf hängt davon ab. Deine Antwort wird nicht gespeichert.',
     age: 'Vorschläge gibt es für Erwachsene. Dein Alter wird nicht gespeichert.',
     height: 'Wird in den Optionen gespeichert, wenn du den Vorschlag übernimmst.',
-    weight: 'Ungefähr reicht. In deinen Gewichtsverlauf kommt der Wert nicht.',
+    weight: 'Ungefähr reicht. Der Wert wird nicht eingetragen.',
     activity: 'Denk an eine normale Woche. Deine Antwort wird nicht gespeichert.',
     goal: 'Du kannst es jederzeit ändern.',
     pace: 'Ein langsameres Tempo lässt sich leichter durchhalten.',
@@ -41,8 +41,9 @@ export const proposal: typeof en.proposal = {
     title: 'Dein Zielvorschlag',
     perDay: 'kcal pro Tag',
     averagePerDay: 'kcal pro Tag im Schnitt',
-    measured: 'Aus deinem Tagebuch ermittelt, {{range}}',
-    formula: 'Nach Mifflin–St Jeor und deiner Aktivität',
+    expenditure: 'Dein Verbrauch liegt bei etwa {{kcal}}',
+    measured: 'Laut deinem Tagebuch',
+    formula: 'Nach Mifflin–St Jeor',
     keepPattern: 'Mein Wochenmuster beibehalten',
     disclaimer:
       'Das ist eine Schätzung, kein ärztlicher Rat. In Schwangerschaft und Stillzeit, bei Erkrankungen oder einer Essstörung frag bitte zuerst deine Ärztin oder deinen Arzt.',

@@ -7,7 +7,7 @@ export const about = {
     title: 'Privacy',
     storage: {
       title: 'Your journal stays on this phone',
-      text: 'Tarebook uploads none of it. You decide where an export goes.',
+      text: 'Tarebook uploads none of it. You decide where an export goes. An iPhone’s own backup includes it unless you exclude Tarebook.',
     },
     tracking: {
       title: 'No account, no ads, no analytics',
@@ -18,8 +18,8 @@ export const about = {
       text: 'When you scan or search online, the barcode or search text goes to Open Food Facts. Like any website, it sees your IP address.',
     },
   },
-  licence: {
-    title: 'Licence',
+  license: {
+    title: 'License',
     name: 'MIT License',
     text: '© 2027 The Tarebook contributors. Free and open source: you may use, change and share it. It comes without warranty and gives no medical advice.',
   },

@@ -12,8 +12,8 @@ export const expenditure = {
     weighedWeekCount_other: 'more weights',
   },
   missingHint: {
-    dayCount: 'of food and weight logs',
-    loggedDayCount: 'of logged food needed',
+    dayCount: 'of logging needed',
+    loggedDayCount: 'of food logs needed',
     weighedWeekCount: 'one a week is enough',
   },
   coverage: {
@@ -23,9 +23,9 @@ export const expenditure = {
   },
   coverageCount: '{{current}} of {{required}}',
   requirements:
-    'Tarebook can work this out from your journal. It needs the last three weeks, with four logged days and one weight a week. Today’s food counts from tomorrow.',
+    'Tarebook can measure this from your journal. It needs the last three weeks, with four logged days and one weight a week. Today’s food counts from tomorrow.',
   implausible: 'Unclear',
-  implausibleHint: 'food and weights don’t match',
+  implausibleHint: 'check your entries',
   implausibleMessage:
     'Your food and weights don’t add up to a realistic number. Check the last eight weeks for missing meals and mistyped values.',
   intake: 'You ate on average',

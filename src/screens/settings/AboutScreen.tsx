@@ -48,12 +48,12 @@ export function AboutScreen(): ReactNode {
             />
           ))}
         </RowGroup>
-        <SectionLabel title={t('about.licence.title')} />
+        <SectionLabel title={t('about.license.title')} />
         <RowGroup>
           <ListRow
             icon="code-slash-outline"
-            title={t('about.licence.name')}
-            subtitle={t('about.licence.text')}
+            title={t('about.license.name')}
+            subtitle={t('about.license.text')}
           />
         </RowGroup>
         <CreditsSection />

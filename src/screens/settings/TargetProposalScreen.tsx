@@ -7,7 +7,6 @@ import { LinearProgress } from '../../components/ui/LinearProgress';
 import { Screen } from '../../components/ui/Screen';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useToday } from '../../context/TodayContext';
-import type { ExpenditureEstimate } from '../../domain/expenditure';
 import {
   buildProposalInput,
   listQuestions,
@@ -18,15 +17,16 @@ import { useExpenditureReport } from '../../hooks/useExpenditureReport';
 import { useStepNavigation } from '../../hooks/useStepNavigation';
 import { useTargetSets } from '../../hooks/useTargets';
 import { useWeightAsOf } from '../../hooks/useWeightQueries';
+import type { ExpenditureReport } from '../../services/journal/expenditureReport';
 
 interface ProposalStepsProps {
-  estimate: ExpenditureEstimate | null;
+  report: ExpenditureReport;
   latestWeightKg: number | undefined;
   currentTargetsKcal: readonly number[];
 }
 
 function ProposalSteps(props: ProposalStepsProps): ReactNode {
-  const { estimate, latestWeightKg, currentTargetsKcal } = props;
+  const { report, latestWeightKg, currentTargetsKcal } = props;
   const { t } = useTranslation();
   const { settings } = usePreferences();
   const { stepIndex, showNextStep, closeScreen } = useStepNavigation();
@@ -35,7 +35,8 @@ function ProposalSteps(props: ProposalStepsProps): ReactNode {
     heightCm: settings.heightCm ?? undefined,
     weightKg: latestWeightKg,
   });
-  const questions = listQuestions(answers, estimate !== null);
+  const measuredKcal = report.status === 'estimated' ? report.estimate.kcalPerDay : undefined;
+  const questions = listQuestions(answers, measuredKcal !== undefined);
   const question = questions[stepIndex];
   const progress = { current: stepIndex + 1, total: questions.length + 1 };
 
@@ -63,8 +64,8 @@ function ProposalSteps(props: ProposalStepsProps): ReactNode {
         />
       ) : (
         <ProposalResult
-          input={buildProposalInput(answers, settings, estimate?.kcalPerDay)}
-          estimate={estimate}
+          input={buildProposalInput(answers, settings, measuredKcal)}
+          report={report}
           currentTargetsKcal={currentTargetsKcal}
           onClose={closeScreen}
         />
@@ -82,7 +83,7 @@ export function TargetProposalScreen(): ReactNode {
   if (!report || latestWeight === undefined || !targetSets) return <Screen title={null} />;
   return (
     <ProposalSteps
-      estimate={report.status === 'estimated' ? report.estimate : null}
+      report={report}
       latestWeightKg={latestWeight?.weightKg}
       currentTargetsKcal={getTargetsForDate(targetSets, date).targetsKcal}
     />
