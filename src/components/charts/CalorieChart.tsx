@@ -27,7 +27,7 @@ export function CalorieChart({ series, describeBucket }: CalorieChartProps): Rea
   const { range, buckets, targetSteps } = series;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatDate, formatKcal } = useFormatter();
+  const { formatKcal } = useFormatter();
   const today = useToday();
   const [minKcal, maxKcal] = extent(buckets.map(({ kcal }) => kcal));
   const targetsKcal = targetSteps.map(({ targetKcal }) => targetKcal);
@@ -50,12 +50,11 @@ export function CalorieChart({ series, describeBucket }: CalorieChartProps): Rea
 
   return (
     <TimeChart
-      summary={t('statistics.calories.summary', {
-        startDate: formatDate(range.startDate, 'monthDayYear'),
-        endDate: formatDate(range.endDate, 'monthDayYear'),
-        min: formatKcal(minKcal),
-        max: formatKcal(maxKcal),
-      })}
+      summary={{
+        name: t('statistics.calories.chartName'),
+        minText: formatKcal(minKcal),
+        maxText: formatKcal(maxKcal),
+      }}
       range={range}
       valueDomain={[0, Math.max(MIN_AXIS_KCAL, maxKcal, ...targetsKcal)]}
       items={buckets}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Path, Svg } from 'react-native-svg';
 import { useAppTheme } from '../../context/AppThemeContext';
+import { useFormatter } from '../../context/PreferencesContext';
 import type { DateRange } from '../../domain/types';
 import { TimeAxis, ValueAxis } from './ChartAxes';
 import { ChartReadout, type ChartReadoutProps } from './ChartReadout';
@@ -14,13 +15,14 @@ import {
   type ChartScales,
   type ValueDomain,
 } from './chartScales';
+import { ChartTooltip } from './ChartTooltip';
 import { useChartSelection } from './useChartSelection';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TimeChartProps<Item> {
   /** Describes the whole chart to screen readers. */
-  summary: string;
+  summary: { name: string; minText: string; maxText: string };
   range: DateRange;
   valueDomain: ValueDomain;
   /** The values that can be selected, oldest first. It must not be empty. */
@@ -41,6 +43,7 @@ export function TimeChart<Item extends DateRange>(props: TimeChartProps<Item>): 
   const { summary, range, valueDomain, items, describeItem, renderSeries, renderMarker } = props;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { formatDate } = useFormatter();
   const [width, setWidth] = useState(0);
   const scales = useMemo(
     () => createChartScales(range, valueDomain, width),
@@ -50,6 +53,7 @@ export function TimeChart<Item extends DateRange>(props: TimeChartProps<Item>): 
   const { selectedIndex, gesture, stepSelection } = useChartSelection(items, scales);
   const selectedItem = items[selectedIndex];
   const readout = selectedItem && describeItem(selectedItem);
+  const selectedX = selectedItem ? scales.getExtent(selectedItem).center : 0;
   const gridPath = scales.valueTicks.map((tick) => `M0,${scales.getY(tick)}h${width}`).join('');
 
   return (
@@ -58,7 +62,11 @@ export function TimeChart<Item extends DateRange>(props: TimeChartProps<Item>): 
         accessible
         // On iOS, role="slider" does not set the trait that enables the step actions.
         accessibilityRole="adjustable"
-        aria-label={summary}
+        aria-label={t('statistics.chartSummary', {
+          ...summary,
+          startDate: formatDate(range.startDate, 'monthDayYear'),
+          endDate: formatDate(range.endDate, 'monthDayYear'),
+        })}
         aria-valuemin={0}
         aria-valuemax={items.length}
         aria-valuenow={selectedIndex + 1}
@@ -74,7 +82,7 @@ export function TimeChart<Item extends DateRange>(props: TimeChartProps<Item>): 
               <Path d={gridPath} stroke={colors.border} strokeWidth={StyleSheet.hairlineWidth} />
               {selectedItem && (
                 <Path
-                  d={`M${scales.getExtent(selectedItem).center},0V${PLOT_HEIGHT - PLOT_INSET}`}
+                  d={`M${selectedX},0V${PLOT_HEIGHT - PLOT_INSET}`}
                   stroke={colors.secondaryText}
                 />
               )}
@@ -82,6 +90,13 @@ export function TimeChart<Item extends DateRange>(props: TimeChartProps<Item>): 
               {selectedItem && renderMarker?.(selectedItem, scales)}
             </Svg>
             <TimeAxis range={range} />
+            {readout && (
+              <ChartTooltip
+                text={readout.measurement.value}
+                centerX={selectedX}
+                plotWidth={width}
+              />
+            )}
           </View>
         </GestureDetector>
       </View>

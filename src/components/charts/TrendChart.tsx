@@ -33,12 +33,17 @@ function getValueDomain(values: number[]): ValueDomain {
 export function TrendChart({ series: { range, points } }: TrendChartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatDate, formatWeight, formatWeightValue, weightUnit } = useFormatter();
+  const { formatWeight, formatWeightValue, weightUnit } = useFormatter();
   const { getDateLabel } = useDateLabels();
   const items = points.map((point) => ({ ...point, startDate: point.date, endDate: point.date }));
   const weightsKg = points.map(({ weightKg }) => weightKg);
   const trendsKg = points.map(({ trendKg }) => trendKg);
   const [minKg, maxKg] = extent(weightsKg);
+  const summary = {
+    name: t('weight.chartName'),
+    minText: formatWeight(minKg),
+    maxText: formatWeight(maxKg),
+  };
   const toAxisValue = (weightKg: number): number => convertFromMetric(weightKg, weightUnit);
 
   function getCoordinates(item: TrendItem, scales: ChartScales): TrendCoordinates {
@@ -65,12 +70,7 @@ export function TrendChart({ series: { range, points } }: TrendChartProps): Reac
 
   return (
     <TimeChart
-      summary={t('weight.chartSummary', {
-        startDate: formatDate(range.startDate, 'monthDayYear'),
-        endDate: formatDate(range.endDate, 'monthDayYear'),
-        min: formatWeight(minKg),
-        max: formatWeight(maxKg),
-      })}
+      summary={summary}
       range={range}
       valueDomain={getValueDomain([...weightsKg, ...trendsKg].map(toAxisValue))}
       items={items}

@@ -28,7 +28,7 @@ export function CaloriesCard(props: CaloriesCardProps): ReactNode {
   const { getDateLabel } = useDateLabels();
   const openJournal = useOpenJournal();
 
-  function getPeriodLabel({ startDate, endDate }: DateRange): string {
+  function formatBucketRange({ startDate, endDate }: DateRange): string {
     return series.bucketSize === 'month'
       ? formatDate(startDate, 'monthYear')
       : `${formatDate(startDate, 'monthDay')} – ${formatDate(endDate, 'monthDayYear')}`;
@@ -46,7 +46,7 @@ export function CaloriesCard(props: CaloriesCardProps): ReactNode {
     }
     const averageLabel = t('statistics.calories.averageOfDays', { count: countedDayCount });
     return {
-      title: getPeriodLabel(bucket),
+      title: formatBucketRange(bucket),
       subtitle: [averageLabel, targetLabel].filter(Boolean).join('\n'),
       measurement,
       action: {

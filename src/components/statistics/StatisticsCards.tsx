@@ -4,8 +4,8 @@ import type { DateRange } from '../../domain/types';
 import { useOpenJournal } from '../../hooks/useOpenJournal';
 import type { StatisticsReport } from '../../services/statistics/statisticsReport';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
 import { CaloriesCard } from './CaloriesCard';
 import { IntakeTiles } from './IntakeTiles';
 import { MacroSplitCard } from './MacroSplitCard';
@@ -26,24 +26,25 @@ export function StatisticsCards({ report, onOpenRange }: StatisticsCardsProps): 
   const hasEntries = intakeSeries.buckets.length > 0;
   const hasWeights = trendSeries.points.length > 0;
 
-  const emptyState = (
-    <EmptyState
-      icon="stats-chart-outline"
-      title={t('statistics.emptyTitle')}
-      message={t('statistics.emptyMessage')}
-    >
-      <Button
-        label={t('statistics.openJournal')}
-        size="compact"
-        onPress={() => openJournal(endDate)}
-      />
-    </EmptyState>
-  );
-  if (!hasEntries && !hasWeights) return emptyState;
+  if (!hasEntries && !hasWeights) {
+    return (
+      <EmptyState
+        icon="stats-chart-outline"
+        title={t('statistics.emptyTitle')}
+        message={t('statistics.emptyMessage')}
+      >
+        <Button
+          label={t('statistics.openJournal')}
+          size="compact"
+          onPress={() => openJournal(endDate)}
+        />
+      </EmptyState>
+    );
+  }
 
   return (
     <>
-      {hasEntries && (
+      {hasEntries ? (
         <>
           <IntakeTiles summary={intakeSummary} />
           <CaloriesCard
@@ -54,8 +55,9 @@ export function StatisticsCards({ report, onOpenRange }: StatisticsCardsProps): 
           <MacroSplitCard dailyAverage={intakeSummary.dailyAverage} />
           <TopFoodsCard topFoods={report.topFoods} />
         </>
+      ) : (
+        <Notice message={t('statistics.emptyTitle')} />
       )}
-      {!hasEntries && <Card>{emptyState}</Card>}
       <WeightTrendCard series={trendSeries} weeklyRateKg={report.weeklyRateKg} />
       {hasWeights && <WeightChangesCard changes={report.weightChanges} endDate={endDate} />}
     </>

@@ -25,10 +25,12 @@ export const statistics: typeof en.statistics = {
   withoutTarget: '{{dayCount}} ohne Ziel',
   noTarget: 'kein Ziel im Zeitraum',
   todayExcluded: 'Heute zählt erst, wenn der Tag vorbei ist.',
+  chartSummary:
+    '{{name}}, {{startDate}} bis {{endDate}}. Minimum {{minText}}, Maximum {{maxText}}.',
   noSelection: 'Kein Wert ausgewählt',
   calories: {
     titles: { day: 'Kalorien pro Tag', week: 'Wochenschnitt', month: 'Monatsschnitt' },
-    summary: 'Kaloriendiagramm, {{startDate}} bis {{endDate}}. Minimum {{min}}, Maximum {{max}}.',
+    chartName: 'Kaloriendiagramm',
     over: 'Darüber',
     averageOfDays_one: '1 erfasster Tag',
     averageOfDays_other: 'Schnitt aus {{count}} Tagen',

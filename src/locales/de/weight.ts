@@ -14,8 +14,7 @@ export const weight: typeof en.weight = {
   trendValue: 'Trend {{weight}}',
   weeklyRate: '{{change}}/Wo.',
   steady: 'Stabil',
-  chartSummary:
-    'Gewichtsdiagramm, {{startDate}} bis {{endDate}}. Minimum {{min}}, Maximum {{max}}.',
+  chartName: 'Gewichtsdiagramm',
   rowWithChange: '{{label}}, Änderung {{change}}',
   bodyMassIndex: 'BMI',
   bodyMassCategories: {

@@ -23,10 +23,11 @@ export const statistics = {
   withoutTarget: '{{dayCount}} without a target',
   noTarget: 'no target in this range',
   todayExcluded: 'Today counts once the day is over.',
+  chartSummary: '{{name}}, {{startDate}} to {{endDate}}. Lowest {{minText}}, highest {{maxText}}.',
   noSelection: 'No value selected',
   calories: {
     titles: { day: 'Daily calories', week: 'Weekly averages', month: 'Monthly averages' },
-    summary: 'Calorie chart, {{startDate}} to {{endDate}}. Lowest {{min}}, highest {{max}}.',
+    chartName: 'Calorie chart',
     over: 'Over',
     averageOfDays_one: '1 logged day',
     averageOfDays_other: 'Average of {{count}} days',

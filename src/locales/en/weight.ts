@@ -12,7 +12,7 @@ export const weight = {
   trendValue: 'Trend {{weight}}',
   weeklyRate: '{{change}}/week',
   steady: 'Steady',
-  chartSummary: 'Weight chart, {{startDate}} to {{endDate}}. Lowest {{min}}, highest {{max}}.',
+  chartName: 'Weight chart',
   rowWithChange: '{{label}}, change {{change}}',
   bodyMassIndex: 'BMI',
   bodyMassCategories: {
