@@ -1,6 +1,12 @@
 import { linearRegression } from 'simple-statistics';
-import { countDaysBetween, DAYS_PER_WEEK, getTrailingRange, toDayNumber } from './dates';
-import type { WeightEntry } from './types';
+import {
+  countDaysBetween,
+  countDaysInRange,
+  DAYS_PER_WEEK,
+  getTrailingRange,
+  toDayNumber,
+} from './dates';
+import type { DateRange, WeightEntry } from './types';
 
 /** The share of the trend that remains after one day. */
 const DAILY_RETENTION = 0.9;
@@ -49,6 +55,19 @@ export function calculateWeeklyRate(weights: readonly WeightSample[]): number | 
 
 export function isSteadyRate(weeklyRateKg: number): boolean {
   return Math.abs(weeklyRateKg) < MIN_WEEKLY_RATE_KG;
+}
+
+/**
+ * Returns the weekly rate of the weights in `range`. Null if it is steady over a long range,
+ * where it would hide a large change: 0.04 kg a week is 21 kg in ten years.
+ */
+export function calculateRangeRate(
+  weights: readonly WeightSample[],
+  range: DateRange,
+): number | null {
+  const weeklyRateKg = calculateWeeklyRate(weights);
+  const isLongRange = countDaysInRange(range) > RATE_WINDOW_DAY_COUNTS.long;
+  return weeklyRateKg !== null && isLongRange && isSteadyRate(weeklyRateKg) ? null : weeklyRateKg;
 }
 
 /** Selects the points for the current rate from `points`, which cover the long window. */

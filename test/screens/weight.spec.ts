@@ -7,6 +7,7 @@ test('Weight with a history', async ({ page, preview, t, captureScreen }) => {
   await scrollToTop(preview.getButton(new RegExp(`^${t('weight.journalRow')},`)));
   await captureScreen('weight-journal-row');
   await preview.openTab('Weight');
+  await page.getByText(t('expenditure.estimateLabel')).waitFor();
   await captureScreen('weight');
   await preview.selectOption(t('statistics.periods.365'));
   await page.getByRole('slider').tap({ position: { x: 240, y: 60 } });

@@ -32,11 +32,13 @@ export function TopFoodsCard({ topFoods }: TopFoodsCardProps): ReactNode {
         return (
           <View key={latestEntry.id} accessible role="group" aria-label={label}>
             <View style={styles.labels}>
-              <AppText weight="medium" numberOfLines={2} style={styles.name}>
+              <AppText weight="medium" numberOfLines={3} style={styles.name}>
                 {name}
               </AppText>
-              <Caption isTabular>{`${formatNumber(entryCount)}×`}</Caption>
-              <ValueText value={formatNumber(totalKcal)} unit="kcal" isTabular />
+              <View style={styles.amounts}>
+                <Caption isTabular>{`${formatNumber(entryCount)}×`}</Caption>
+                <ValueText value={formatNumber(totalKcal)} unit="kcal" isTabular />
+              </View>
             </View>
             <View aria-hidden>
               <LinearProgress label={name} fraction={totalKcal / maxKcal} />
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  amounts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
 });

@@ -13,7 +13,8 @@ export function AddWeightButton({ date }: AddWeightButtonProps): ReactNode {
   const { navigate } = useAppNavigation();
   return (
     <Button
-      label={t('weight.add')}
+      label={t('weight.addButton')}
+      aria-label={t('weight.add')}
       icon="add"
       size="compact"
       onPress={() => navigate('WeightEdit', { date })}

@@ -19,7 +19,7 @@ export function WeightSummary({ overview }: WeightSummaryProps): ReactNode {
   return (
     <View style={styles.cards}>
       <WeightOverviewCard overview={overview} />
-      <Columns minColumnWidth={136}>
+      <Columns minColumnWidth={156}>
         <ExpenditureTile />
         <GoalTile overview={overview} />
       </Columns>

@@ -8,7 +8,7 @@ export const statistics: typeof en.statistics = {
     '30': '30 Tage',
     '90': '90 Tage',
     '365': '1 Jahr',
-    all: 'Gesamt',
+    all: 'Alle',
     custom: 'Eigener',
   },
   startDate: 'Von',

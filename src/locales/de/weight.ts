@@ -4,6 +4,7 @@ export const weight: typeof en.weight = {
   title: 'Gewicht',
   journalRow: 'Körpergewicht',
   add: 'Gewicht eintragen',
+  addButton: 'Eintragen',
   edit: 'Gewicht bearbeiten',
   saved: 'Gewicht gespeichert',
   deleted: 'Gewicht gelöscht',

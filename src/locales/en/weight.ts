@@ -2,6 +2,7 @@ export const weight = {
   title: 'Weight',
   journalRow: 'Body weight',
   add: 'Add weight',
+  addButton: 'Add weight',
   edit: 'Edit weight',
   saved: 'Weight saved',
   deleted: 'Weight deleted',

@@ -173,6 +173,12 @@ test('a weight change needs two weights in its period', async () => {
   ]);
 });
 
+test('20 kg in nine years has no weekly rate, which would read as steady', async () => {
+  const weights = [buildWeight('2018-01-12', 70), buildWeight(TODAY, 90)];
+
+  expect((await readReport({ weights }, 3650)).weeklyRateKg).toBeNull();
+});
+
 test('no statement scans the entries or the weights', async () => {
   const { database, connection } = await createSeededStore({});
   connection.statements.length = 0;

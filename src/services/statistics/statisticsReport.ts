@@ -9,7 +9,7 @@ import { summarizeIntake, type IntakeSummary } from '../../domain/intakeStatisti
 import { getTargetKcal } from '../../domain/targets';
 import type { TrailingPeriod } from '../../domain/trailingPeriods';
 import type { DateRange, LocalDate, WeightEntry } from '../../domain/types';
-import { calculateWeeklyRate } from '../../domain/weightTrend';
+import { calculateRangeRate } from '../../domain/weightTrend';
 import { readTrendSeries, type TrendSeries } from '../weight/weightReads';
 
 const TOP_FOOD_COUNT = 8;
@@ -61,7 +61,7 @@ export async function readStatisticsReport(
     intakeSeries: buildIntakeSeries({ days, targetSets, range, today }),
     topFoods: await listTopFoods(database, range, TOP_FOOD_COUNT),
     trendSeries,
-    weeklyRateKg: calculateWeeklyRate(trendSeries.points),
+    weeklyRateKg: calculateRangeRate(trendSeries.points, range),
     weightChanges: await listWeightChanges(database, range.endDate),
   };
 }
