@@ -78,17 +78,19 @@ export function TimeChart<Item extends DateRange>(props: TimeChartProps<Item>): 
         <ValueAxis scales={scales} />
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-            <Svg width="100%" height={PLOT_HEIGHT}>
-              <Path d={gridPath} stroke={colors.border} strokeWidth={StyleSheet.hairlineWidth} />
-              {selectedItem && (
-                <Path
-                  d={`M${selectedX},0V${PLOT_HEIGHT - PLOT_INSET}`}
-                  stroke={colors.secondaryText}
-                />
-              )}
-              {series}
-              {selectedItem && renderMarker?.(selectedItem, scales)}
-            </Svg>
+            <View style={styles.drawing}>
+              <Svg width="100%" height={PLOT_HEIGHT}>
+                <Path d={gridPath} stroke={colors.border} strokeWidth={StyleSheet.hairlineWidth} />
+                {selectedItem && (
+                  <Path
+                    d={`M${selectedX},0V${PLOT_HEIGHT - PLOT_INSET}`}
+                    stroke={colors.secondaryText}
+                  />
+                )}
+                {series}
+                {selectedItem && renderMarker?.(selectedItem, scales)}
+              </Svg>
+            </View>
             <TimeAxis range={range} />
             {readout && (
               <ChartTooltip
@@ -108,4 +110,6 @@ export function TimeChart<Item extends DateRange>(props: TimeChartProps<Item>): 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   plot: { flex: 1 },
+  // react-native-svg would hit-test each touch against paths with thousands of segments.
+  drawing: { pointerEvents: 'none' },
 });
