@@ -15,6 +15,7 @@ test('Statistics with a history', async ({ page, preview, t, captureScreen }) =>
   await scrollToTop(getHeading(t('statistics.weightChange.title')));
   await captureScreen('statistics-weight-change');
   await preview.selectOption(t('statistics.periods.7'));
+  await page.getByText(t('statistics.overLoggedDays', { count: 6, dayCount: 6 })).waitFor();
   await calorieChart.tap();
   await captureScreen('statistics-selection');
   await preview.selectOption(t('statistics.periods.90'));

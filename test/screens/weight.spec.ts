@@ -21,6 +21,7 @@ test('Weight with a history', async ({ page, preview, t, captureScreen }) => {
   await yesterdayRow.tap();
   await captureScreen('weight-edit');
   await preview.tapButton(t('common.delete'));
+  await page.getByText(t('weight.deleted')).waitFor();
   await captureScreen('weight-deleted');
 });
 

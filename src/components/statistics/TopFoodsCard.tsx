@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useFormatter } from '../../context/PreferencesContext';
 import type { TopFood } from '../../database/topFoodsQuery';
@@ -11,6 +11,9 @@ import { Card } from '../ui/Card';
 import { LinearProgress } from '../ui/LinearProgress';
 import { ValueText } from '../ui/ValueText';
 
+/** At the default text size. A narrower row puts the amounts below the name. */
+const MIN_NAME_WIDTH = 112;
+
 interface TopFoodsCardProps {
   /** Highest `totalKcal` first. */
   topFoods: readonly TopFood[];
@@ -20,6 +23,8 @@ export function TopFoodsCard({ topFoods }: TopFoodsCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatKcal, formatNumber } = useFormatter();
   const { getEntryName } = useEntryLabels();
+  const { fontScale } = useWindowDimensions();
+  const nameStyle = [styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }];
   const maxKcal = topFoods[0]?.totalKcal;
   if (maxKcal === undefined) return null;
 
@@ -32,7 +37,7 @@ export function TopFoodsCard({ topFoods }: TopFoodsCardProps): ReactNode {
         return (
           <View key={latestEntry.id} accessible role="group" aria-label={label}>
             <View style={styles.labels}>
-              <AppText weight="medium" numberOfLines={3} style={styles.name}>
+              <AppText weight="medium" numberOfLines={3} style={nameStyle}>
                 {name}
               </AppText>
               <View style={styles.amounts}>
@@ -58,6 +63,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  name: { flexGrow: 1, flexShrink: 1 },
   amounts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
 });

@@ -29,7 +29,7 @@ export const statistics: typeof en.statistics = {
     '{{name}}, {{startDate}} bis {{endDate}}. Minimum {{minText}}, Maximum {{maxText}}.',
   noSelection: 'Kein Wert ausgewählt',
   calories: {
-    titles: { day: 'Kalorien pro Tag', week: 'Wochenschnitt', month: 'Monatsschnitt' },
+    titles: { day: 'Tageskalorien', week: 'Wochenschnitt', month: 'Monatsschnitt' },
     chartName: 'Kaloriendiagramm',
     over: 'Darüber',
     averageOfDays_one: '1 erfasster Tag',
