@@ -15,6 +15,7 @@ test('Weight with a history', async ({ page, preview, t, captureScreen }) => {
   await scrollToTop(page.getByText(t('weight.goal.footnotes.projected')).locator('..'));
   await captureScreen('weight-list');
   await addWeight(preview, '74.1');
+  await page.getByText(t('weight.replace.title')).waitFor();
   await captureScreen('weight-replace');
   await preview.tapButton(t('weight.replace.confirm'));
   await preview.tapButton(t('common.undo'));

@@ -12,13 +12,14 @@ export function WeightEditScreen({ route }: AppScreenProps<'WeightEdit'>): React
   const { saveWeight, removeWeight } = useWeightMutations();
   const [date, setDate] = useState(initialDate);
   const lastWeight = useWeightAsOf(initialDate);
-  if (lastWeight === undefined) return null;
+  const initialWeight = editedWeight ?? lastWeight;
+  if (initialWeight === undefined) return null;
 
   return (
     <WeightInputSheet
       title={t(editedWeight ? 'weight.edit' : 'weight.add')}
       fieldLabel={t('weight.title')}
-      initialWeightKg={lastWeight?.weightKg ?? null}
+      initialWeightKg={initialWeight?.weightKg ?? null}
       hasOtherChanges={date !== initialDate}
       onSave={(weightKg) => saveWeight({ date, weightKg, editedWeight })}
       onDelete={editedWeight && (() => removeWeight(editedWeight))}
