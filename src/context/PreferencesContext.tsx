@@ -1,4 +1,5 @@
 import { useLocales, type Locale } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -42,6 +43,7 @@ export function PreferencesProvider({ settings, children }: PreferencesProviderP
   const deviceLocales = useLocales();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = settings.theme === 'system' ? deviceScheme : settings.theme;
+  const systemBarStyle = colorScheme === 'dark' ? 'light' : 'dark';
   const language =
     settings.language === 'system' ? selectSupportedLanguage(deviceLocales) : settings.language;
   const { regionCode } = deviceLocales[0];
@@ -61,7 +63,8 @@ export function PreferencesProvider({ settings, children }: PreferencesProviderP
   return (
     <PreferencesContext value={preferences}>
       <ColorSchemeContext value={colorScheme}>
-        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={systemBarStyle} />
+        <NavigationBar style={systemBarStyle} />
         <ReducedMotionProvider>
           <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
         </ReducedMotionProvider>

@@ -69,6 +69,7 @@ export class Preview {
     await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await target.tap({ trial: true });
     const box = await target.boundingBox();
+    if (!box) throw new Error(`Cannot touch ${target}: it has no bounding box`);
     const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [center] });
@@ -84,7 +85,7 @@ export const test = base.extend<{ preview: Preview }>({
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) messages.push(message.text());
     });
-    await provideFixture(new Preview(page, createI18n(locale.startsWith('de') ? 'de' : 'en').t));
+    await provideFixture(new Preview(page, createI18n(locale?.startsWith('de') ? 'de' : 'en').t));
     expect(messages).toEqual([]);
   },
 });
