@@ -3,6 +3,17 @@ import type { CompiledQuery, DatabaseConnection, Dialect, Driver } from 'kysely'
 import { kysely } from './kysely';
 import type { SqlConnection, SqlValue } from './SqlConnection';
 
+export const CONNECTION_PRAGMAS = [
+  'foreign_keys = ON',
+  // Overwrites deleted rows, which would otherwise stay readable in the file's free pages.
+  'secure_delete = ON',
+  // Up to 32 MiB, allocated on use. With the default 2 MiB, an import of several years evicts and
+  // rereads index pages for nearly every row.
+  'cache_size = -32768',
+  // Keeps the journal of each multi-row statement out of the file system.
+  'temp_store = MEMORY',
+];
+
 /**
  * A transaction holds the mutex from BEGIN to its end. Without that, an unrelated write on the
  * single connection would join the transaction and be lost in its rollback.
@@ -24,9 +35,7 @@ function createDriver(sqlConnection: SqlConnection): Driver {
 
   return {
     async init() {
-      await executeCommand('PRAGMA foreign_keys = ON');
-      // Overwrites deleted rows, which would otherwise stay readable in the file's free pages.
-      await executeCommand('PRAGMA secure_delete = ON');
+      for (const pragma of CONNECTION_PRAGMAS) await executeCommand(`PRAGMA ${pragma}`);
     },
     async acquireConnection() {
       await mutex.acquire();

@@ -6,10 +6,12 @@ import {
 } from '../../test/fakes/sqlConnection';
 import { createTestStore } from '../../test/fakes/store';
 import { createSeededStore } from '../../test/seedData';
+import { CONNECTION_PRAGMAS } from './dialect';
 import { listEntriesByDate } from './entryRepository';
 import { NewerDatabaseError, runMigrations } from './migrationRunner';
 import { MIGRATIONS } from './migrations';
 import { openDatabase } from './openDatabase';
+import { JOURNAL_TABLES } from './tables';
 
 const NEXT_MIGRATION = [
   'ALTER TABLE entries ADD COLUMN note TEXT',
@@ -42,6 +44,14 @@ test('the schema of a new database matches its snapshot', async () => {
   expect((await readSchema(connection)).statements.join(';\n')).toMatchSnapshot();
 });
 
+test.each(JOURNAL_TABLES)('the undo table of %s has the same columns', async (tableName) => {
+  const { connection } = await createTestStore();
+  const statement = 'SELECT name FROM pragma_table_info(?)';
+  expect(await connection.executeStatement(statement, [`${tableName}Undo`])).toEqual(
+    await connection.executeStatement(statement, [tableName]),
+  );
+});
+
 test('a pending migration runs once', async () => {
   const { database } = await createSeededStore({ entries: [buildQuickEntry({ kcal: 200 })] });
   await runMigrations(database, [...MIGRATIONS, NEXT_MIGRATION]);
@@ -71,8 +81,9 @@ test.each(listIndexes(NEXT_MIGRATION.length + RUNNER_STATEMENT_COUNT))(
   },
 );
 
-// The two extra statements turn on foreign keys and secure deletion.
-test.each(listIndexes(MIGRATIONS.flat().length + RUNNER_STATEMENT_COUNT + 2))(
+test.each(
+  listIndexes(MIGRATIONS.flat().length + RUNNER_STATEMENT_COUNT + CONNECTION_PRAGMAS.length),
+)(
   'a failure at statement %d of the first start leaves an empty database',
   async (statementIndex) => {
     const connection = await createTestConnection();

@@ -25,6 +25,8 @@ const INITIAL_SCHEMA: Migration = [
   )`,
   'CREATE INDEX foodsByBarcode ON foods (externalCode)',
   'CREATE INDEX foodsBySearchText ON foods (searchText)',
+  'CREATE INDEX foodsBySource ON foods (source, searchText)',
+  'CREATE INDEX recipeFoods ON foods (searchText) WHERE recipe IS NOT NULL',
   'CREATE INDEX favoriteFoods ON foods (searchText) WHERE isFavorite = 1',
   `CREATE UNIQUE INDEX uniqueOwnBarcode ON foods (externalCode)
     WHERE source = 'own' AND deleted = 0`,

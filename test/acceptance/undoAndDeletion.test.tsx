@@ -76,7 +76,7 @@ describe('"Delete all data"', () => {
     await openTab('Settings');
     await pressButton('Delete all data');
     await pressButton('Export first');
-    await screen.findByText(/^Check that the file arrived/);
+    await screen.findByText(/^Export created/);
 
     expect(JSON.parse(services.files.sharedFiles[0].text).entries).toHaveLength(3);
     expect((await readAllTables(connection)).entries).toHaveLength(3);

@@ -6,6 +6,7 @@ import { generateJournal, JOURNAL_DAY_COUNTS } from '../largeJournal';
 import { chooseFile, openExport, openImport } from './fileTransfer';
 import { test, type Preview } from './preview';
 
+// The private storage of a test's browser context is several times slower than a profile's.
 const TRANSFER_TIMEOUT_MS = 240_000;
 
 async function downloadBackup(preview: Preview) {

@@ -44,7 +44,7 @@ test('Export and deletion', async ({ page, preview, t, captureScreen }) => {
   await preview.tapButton(t('backup.deleteAll.title'));
   await captureScreen('delete-all');
   await preview.tapButton(t('backup.deleteAll.exportFirst'));
-  await page.getByText(t('backup.export.reminder')).waitFor();
+  await page.getByText(t('backup.deleteAll.exported')).waitFor();
   await captureScreen('delete-all-exported');
   await preview.tapButton(t('backup.deleteAll.confirm'));
   await page.getByText(t('backup.deleteAll.done')).waitFor();

@@ -42,7 +42,7 @@ export function DeleteAllSheet({ onResult }: DeleteAllSheetProps): ReactNode {
       {isExporting && (
         <LinearProgress label={t('backup.progress.exporting')} fraction={exportFraction} />
       )}
-      {hasExported && <Notice message={t('backup.export.reminder')} />}
+      {hasExported && <Notice message={t('backup.deleteAll.exported')} />}
     </Sheet>
   );
 }

@@ -48,7 +48,7 @@ export const backup: typeof en.backup = {
         description: 'CSV oder ZIP aus Libra, openScale, Withings oder deiner eigenen Tabelle',
       },
     },
-    hint: 'Du siehst vorher, was die Datei enthält, und kannst den Import rückgängig machen.',
+    hint: 'Du siehst vorher, was die Datei enthält, und kannst den Import zurücknehmen.',
     chooseFile: 'Datei auswählen',
     chooseOtherFile: 'Andere Datei auswählen',
     exportedOn: 'Exportiert am {{date}}',
@@ -59,8 +59,7 @@ export const backup: typeof en.backup = {
     modes: {
       merge: {
         title: 'Zusammenführen',
-        description:
-          'Ergänzt, was fehlt, und behält jeweils die neuere Fassung. Deine Einstellungen bleiben.',
+        description: 'Ergänzt, was fehlt oder neuer ist. Deine Einstellungen bleiben.',
       },
       replace: {
         title: 'Alles ersetzen',
@@ -68,7 +67,7 @@ export const backup: typeof en.backup = {
       },
     },
     done: 'Import abgeschlossen',
-    doneMessage: 'Du kannst ihn in den Einstellungen rückgängig machen.',
+    doneMessage: 'Du kannst ihn unter „Deine Daten“ zurücknehmen.',
     unchanged: 'Nichts Neues',
     unchangedMessage: 'Dein Tagebuch ist schon auf dem Stand dieser Datei.',
     barcodeConflict_one:
@@ -122,6 +121,7 @@ export const backup: typeof en.backup = {
     message:
       'Alle Einträge, Lebensmittel, Messungen, Ziele und Einstellungen werden endgültig von diesem Handy gelöscht.',
     exportFirst: 'Vorher exportieren',
+    exported: 'Export erstellt. Prüfe vor dem Löschen, ob die Datei angekommen ist.',
     confirm: 'Alles löschen',
     done: 'Alle Daten gelöscht',
   },

@@ -113,6 +113,7 @@ export const backup = {
     message:
       'This removes all entries, foods, weights, targets and settings from this phone. It can’t be undone.',
     exportFirst: 'Export first',
+    exported: 'Export created. Check that the file arrived before you delete.',
     confirm: 'Delete everything',
     done: 'All data deleted',
   },

@@ -1,6 +1,5 @@
 import { readBackupStatus, updateBackupStatus } from '../../database/backupStatusRepository';
-import { sql } from '../../database/kysely';
-import type { Database } from '../../database/tables';
+import { readChangeCount } from '../../database/foodUsageRepository';
 import { saveUndoState, swapUndoState } from '../../database/undoRepository';
 import { toLocalDate } from '../../domain/dates';
 import { runStoreTransaction, type Store } from '../Store';
@@ -8,18 +7,15 @@ import { ImportError } from './ImportError';
 import { ignoreProgress, scaleProgress, type ProgressListener } from './progress';
 
 /** Writes the imported rows. `store.database` is the import's transaction. */
-export type ImportWriter<Summary> = (
-  store: Store,
-  onProgress: ProgressListener,
-) => Promise<Summary>;
+type ImportWriter<Summary> = (store: Store, onProgress: ProgressListener) => Promise<Summary>;
 
 const UNDO_STATE_PROGRESS = 0.05;
 
-async function countChangedRows(database: Database): Promise<number> {
-  const { rowCount } = await database
-    .selectNoFrom(sql<number>`total_changes()`.as('rowCount'))
-    .executeTakeFirstOrThrow();
-  return rowCount;
+/** Rolls back an import that wrote no row, which keeps the undo state of the import before it. */
+class NoChangesError<Summary> extends Error {
+  constructor(readonly summary: Summary) {
+    super('The import changed no row');
+  }
 }
 
 /** Saves the undo state and runs `writeRows` in one transaction. Rejects with an `ImportError`. */
@@ -31,22 +27,21 @@ export async function runImport<Summary>(
   try {
     return await runStoreTransaction(store, async (transactionStore) => {
       const { database, clock } = transactionStore;
-      await sql`SAVEPOINT beforeImport`.execute(database);
       await saveUndoState(database);
       const lastImportDate = toLocalDate(clock.getNow());
       await updateBackupStatus(database, { lastImportDate, isImportUndone: false });
       await onProgress(UNDO_STATE_PROGRESS);
 
-      const initialChangeCount = await countChangedRows(database);
+      const initialChangeCount = await readChangeCount(database);
       const onWriteProgress = scaleProgress(onProgress, UNDO_STATE_PROGRESS, 1);
       const summary = await writeRows(transactionStore, onWriteProgress);
-      // An import that changes nothing keeps the undo state of the import before it.
-      if ((await countChangedRows(database)) === initialChangeCount) {
-        await sql`ROLLBACK TO beforeImport`.execute(database);
+      if ((await readChangeCount(database)) === initialChangeCount) {
+        throw new NoChangesError(summary);
       }
       return summary;
     });
   } catch (cause) {
+    if (cause instanceof NoChangesError) return cause.summary;
     const isStorageFull = String(cause).includes('database or disk is full');
     throw new ImportError(isStorageFull ? 'storageFull' : 'writeFailed', { cause });
   }
