@@ -77,7 +77,8 @@ export async function listLatestOwnFoodIds(database: Database, limit: number): P
   const rows = await database
     .selectFrom('foods')
     .select('id')
-    .where('source', '=', 'own')
+    // The unary plus rules out an index on `source`, which would need a sort of all own foods.
+    .where(sql`+source`, '=', 'own')
     .where('deleted', '=', 0)
     .orderBy(INSERTION_ORDER, 'desc')
     .limit(limit)

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChangeFoodButton } from '../components/foods/ChangeFoodButton';
 import { FoodPickerSheet } from '../components/foods/FoodPickerSheet';
 import { PortionSheet } from '../components/journal/PortionSheet';
-import { IconButton } from '../components/ui/IconButton';
 import { getDefaultPortion } from '../domain/portions';
 import type { FoodWithServings, Portion } from '../domain/types';
 import { assignFood, type PhraseItem } from '../services/phrases/phraseMatcher';
@@ -37,17 +37,12 @@ export function usePhraseEditor(matchedItems: readonly PhraseItem[]): PhraseEdit
   }
 
   async function promptPortion(item: PhraseItem, food: FoodWithServings): Promise<void> {
-    const result = await openDialog<Portion | 'changeFood'>((onResult) => (
+    let isFoodChangeRequested = false;
+    const portion = await openDialog<Portion>((onResult) => (
       <PortionSheet
         title={food.name}
         subtitle={getFoodDescription(food)}
-        actions={
-          <IconButton
-            icon="swap-horizontal"
-            label={t('addEntry.phrase.changeFood')}
-            onPress={() => onResult('changeFood')}
-          />
-        }
+        actions={<ChangeFoodButton onRequest={() => (isFoodChangeRequested = true)} />}
         nutrientsPer100={food}
         baseUnit={food.baseUnit}
         servings={food.servings}
@@ -56,8 +51,8 @@ export function usePhraseEditor(matchedItems: readonly PhraseItem[]): PhraseEdit
         onResult={onResult}
       />
     ));
-    if (result === 'changeFood') await promptFood(item);
-    else if (result) replaceItem(item.key, { ...item, portion: result });
+    if (portion) replaceItem(item.key, { ...item, portion });
+    else if (isFoodChangeRequested) await promptFood(item);
   }
 
   return {

@@ -64,6 +64,17 @@ test('a changed food keeps the typed amount', async () => {
   expect(listFoodRowLabels()[0]).toBe('Boiled egg, 2 × egg (100 g) · 155 kcal');
 });
 
+test('a changed amount can still be applied after a cancelled change of the food', async () => {
+  await renderFoodSearch({}, PHRASE);
+  await pressButton(/^Oats, /);
+  await fillField('Quantity', '200');
+  await pressButton('Change food');
+  await pressButton('Keep editing');
+  await pressButton('Use this amount');
+
+  expect(listFoodRowLabels()).toContain('Oats, 200 g · 758 kcal');
+});
+
 test('a unit that does not fit the food is marked', async () => {
   await renderFoodSearch({}, '100 ml oats, banana');
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAmountWarning, usePortionLabel } from '../../hooks/usePortionLabel';
 import { isItemResolved, type PhraseItem } from '../../services/phrases/phraseMatcher';
-import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
+import { RemoveButton } from '../ui/RemoveButton';
 import { getFoodIcon } from './foodIcon';
 
 interface PhraseRowProps {
@@ -28,15 +28,7 @@ export function PhraseRow({ item, onEdit, onRemove }: PhraseRowProps): ReactNode
       title={name}
       subtitle={isResolved ? getPortionLabel(item.food, item.portion) : warning}
       onPress={onEdit}
-      accessory={
-        <IconButton
-          icon="close"
-          label={t('addEntry.phrase.remove', { name })}
-          variant="plain"
-          color="secondaryText"
-          onPress={onRemove}
-        />
-      }
+      accessory={<RemoveButton label={t('addEntry.phrase.remove', { name })} onPress={onRemove} />}
     />
   );
 }

@@ -50,7 +50,7 @@ export const addEntry: typeof en.addEntry = {
     remove: 'Entfernen: {{name}}',
     unknownFood: 'Kein Treffer. Wähl ein Lebensmittel.',
     chooseFood: 'Lebensmittel wählen',
-    changeFood: 'Lebensmittel ändern',
+    changeFood: 'Anderes Lebensmittel wählen',
     foodName: 'Name des Lebensmittels',
     noMatchMessage:
       'Versuch einen anderen Namen, oder füg erst den Rest hinzu und such dann online.',

@@ -34,6 +34,12 @@ test.each([
   expect(findFirstName(query, 'de')).toBe(expectedName);
 });
 
+test('one letter finds only names that start with it', () => {
+  const initials = new Set(searchCatalog('b', 'en').map((food) => food.name[0]));
+
+  expect([...initials]).toEqual(['B']);
+});
+
 test('the last part of a compound finds the compound', () => {
   expect(searchCatalog('brot', 'de').map((food) => food.name)).toContain('Vollkornbrot');
 });

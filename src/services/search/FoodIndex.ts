@@ -16,6 +16,10 @@ export interface FoodDocument {
 
 type NameTerms = Pick<IndexedName, 'terms' | 'mainTerms' | 'headTerm'>;
 
+function startsDisplayedName(term: Term, name: IndexedName): boolean {
+  return !name.isSynonym && name.terms[0] === term;
+}
+
 /** An inverted index of food names that is updated one food at a time. */
 export class FoodIndex {
   private readonly namesByFoodId = new Map<string, IndexedName[]>();
@@ -49,6 +53,10 @@ export class FoodIndex {
     const allWords = [...new Set(splitWords(query))];
     const contentWords = allWords.filter((word) => !isConnectorWord(word));
     const words = contentWords.length > 0 ? contentWords : allWords;
+    // One letter starts some word of too many foods, so it must start the name.
+    if (/^[a-z]$/.test(words.join())) {
+      return scoreFoods([this.vocabulary.matchWord(words.join())], 'exact', startsDisplayedName);
+    }
     const hits = this.listHitsForWords(words);
     if (hits.length > 0) return hits;
     for (const similarWords of listSimilarQueries(words, this.language)) {

@@ -1,6 +1,7 @@
 import type { FoodNameRow, FoodUsage } from '../../database/foodUsageRepository';
 import type { Language } from '../../domain/types';
-import { listCatalogItems } from '../catalog/catalog';
+import { findCatalogItem } from '../catalog/catalog';
+import { loadCatalogRecords } from '../catalog/catalogRecords';
 import { toFoodDocument } from '../catalog/catalogSearch';
 import { FoodIndex } from './FoodIndex';
 import type { LiteralMatch, SearchHit } from './indexTypes';
@@ -69,10 +70,12 @@ export class LocalFoodIndex {
     return weight === 0 ? 0 : HISTORY_BONUS + FREQUENCY_WEIGHT * Math.log2(1 + weight);
   }
 
+  /** Decodes each food inside a slice, because decoding all at once would block typing. */
   private indexCatalog(): Promise<void> {
-    return processInSlices(listCatalogItems(this.language), (item) =>
-      this.index.upsertFood(toFoodDocument(item)),
-    );
+    return processInSlices(Object.keys(loadCatalogRecords()), (foodId) => {
+      const item = findCatalogItem(foodId, this.language);
+      if (item) this.index.upsertFood(toFoodDocument(item));
+    });
   }
 
   /** A stored built-in food keeps the catalog's document, whose name follows the language. */

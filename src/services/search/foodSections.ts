@@ -1,8 +1,7 @@
-import { listFoodsByIds } from '../../database/foodRepository';
 import { listLatestEntriesOfFoods } from '../../database/foodUsageRepository';
 import type { Database } from '../../database/tables';
 import type { FoodWithServings, JournalEntry, Language } from '../../domain/types';
-import { findCatalogItem, localizeFood } from '../catalog/catalog';
+import { readLocalFoods } from '../catalog/localFoods';
 
 /** The rows that each section shows before "Show more". */
 const INITIAL_ROW_COUNTS = {
@@ -57,16 +56,12 @@ export async function readFoodOptions(
   language: Language,
 ): Promise<FoodOption[]> {
   if (foodIds.length === 0) return [];
-  const storedFoods = await listFoodsByIds(database, foodIds);
+  const foods = await readLocalFoods(database, foodIds, language);
   const lastEntries = await listLatestEntriesOfFoods(database, foodIds);
-  return foodIds.flatMap((foodId) => {
-    const storedFood = storedFoods.find(({ id, deleted }) => id === foodId && !deleted);
-    const food = storedFood
-      ? localizeFood(storedFood, language)
-      : findCatalogItem(foodId, language)?.food;
-    const lastEntry = lastEntries.find((entry) => entry.foodId === foodId) ?? null;
-    return food ? { food, lastEntry } : [];
-  });
+  return foods.map((food) => ({
+    food,
+    lastEntry: lastEntries.find((entry) => entry.foodId === food.id) ?? null,
+  }));
 }
 
 /** Leaves out the sections that have no food. */

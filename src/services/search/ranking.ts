@@ -10,6 +10,9 @@ interface MatchTotals {
   matchesHead: boolean;
 }
 
+/** Selects the occurrences of a term that count as a match. */
+type OccurrenceFilter = (term: Term, name: IndexedName) => boolean;
+
 const MATCH_KIND_SCORES = { whole: 2, prefix: 1.5, suffix: 1.2, infix: 0.2 };
 const SCORE_WEIGHTS = {
   mainTerm: 1.2,
@@ -65,7 +68,10 @@ function intersectFoodIds(typedWords: readonly WordMatches[]): Set<string> | nul
   }, null);
 }
 
-function sumNameMatches(typedWords: readonly WordMatches[]): Map<IndexedName, MatchTotals> {
+function sumNameMatches(
+  typedWords: readonly WordMatches[],
+  isEligible?: OccurrenceFilter,
+): Map<IndexedName, MatchTotals> {
   const totalsByName = new Map<IndexedName, MatchTotals>();
   const foodIds = intersectFoodIds(typedWords);
   const terms = new Set(typedWords.flatMap((wordMatches) => [...wordMatches.keys()]));
@@ -73,6 +79,7 @@ function sumNameMatches(typedWords: readonly WordMatches[]): Map<IndexedName, Ma
     let termTotals: MatchTotals | undefined;
     term.names.forEach((name) => {
       if (foodIds && !foodIds.has(name.foodId)) return;
+      if (isEligible && !isEligible(term, name)) return;
       termTotals ??= sumTermMatches(term, typedWords);
       let totals = totalsByName.get(name);
       if (!totals) {
@@ -120,10 +127,14 @@ function createHit(
 }
 
 /** Returns one hit for each food that matches all of `typedWords`, in no particular order. */
-export function scoreFoods(typedWords: readonly WordMatches[], accuracy: HitAccuracy): SearchHit[] {
+export function scoreFoods(
+  typedWords: readonly WordMatches[],
+  accuracy: HitAccuracy,
+  isEligible?: OccurrenceFilter,
+): SearchHit[] {
   if (typedWords.some((wordMatches) => wordMatches.size === 0)) return [];
   const hitsByFoodId = new Map<string, SearchHit>();
-  sumNameMatches(typedWords).forEach((totals, name) => {
+  sumNameMatches(typedWords, isEligible).forEach((totals, name) => {
     const hit = createHit(name, totals, typedWords.length, accuracy);
     const bestHit = hitsByFoodId.get(name.foodId);
     if (!bestHit || hit.score > bestHit.score) hitsByFoodId.set(name.foodId, hit);
