@@ -2,7 +2,7 @@ import type { BaseUnit } from '../../domain/types';
 import { convertToMetric } from '../../domain/units';
 
 /** A unit of mass or volume. */
-export interface MeasureUnit {
+interface MeasureUnit {
   /** A regular expression for the unit's spellings in both languages. */
   source: string;
   baseUnit: BaseUnit;
