@@ -1,8 +1,7 @@
 import { buildFood, buildFoodEntry } from '../../test/builders';
 import { convertEntryToIngredient, createIngredient } from './ingredients';
-import { calculateEntryNutrients } from './nutrients';
 import { createBaseUnitPortion } from './portions';
-import { calculateRecipeNutrients, getRecipePortionGrams, hasPlausibleWeight } from './recipes';
+import { calculatePortionNutrients, calculateRecipeNutrients, hasPlausibleWeight } from './recipes';
 
 const oil = buildFood({ kcal100: 900, protein100: 0, carbs100: 0, fat100: 100 });
 
@@ -20,11 +19,7 @@ test('a recipe of pure oil stays at the limit of 900 kcal per 100 g', () => {
 test('a portion has the rounded kcal of its ingredients at any cooked weight', () => {
   const kcalValues = Array.from({ length: 2000 }, (_, index) => {
     const recipe = buildRecipe(buildFood(), [115], 100 + index);
-    return calculateEntryNutrients(
-      calculateRecipeNutrients(recipe),
-      getRecipePortionGrams(recipe),
-      1,
-    ).kcal;
+    return calculatePortionNutrients(recipe).kcal;
   });
 
   expect(new Set(kcalValues)).toEqual(new Set([288]));

@@ -1,6 +1,6 @@
 import { convertIngredientToEntry } from './ingredients';
 import { isInRange, NUMBER_RANGES } from './limits';
-import { buildNutrientsPer100, hasValidMacroSum } from './nutrients';
+import { buildNutrientsPer100, calculateEntryNutrients, hasValidMacroSum } from './nutrients';
 import { getPortionAmount } from './portions';
 import { roundHalfUp } from './rounding';
 import {
@@ -9,6 +9,7 @@ import {
   type FoodWithServings,
   type GramNutrient,
   type Ingredient,
+  type Nutrients,
   type NutrientsPer100,
   type Portion,
   type Recipe,
@@ -41,6 +42,14 @@ export function calculateRecipeNutrients(recipe: Recipe): NutrientsPer100 {
     const wholeValue = Math.round(valuePer100);
     return roundHalfUp(valuePer100, 9) === wholeValue ? wholeValue : valuePer100;
   });
+}
+
+export function calculatePortionNutrients(recipe: Recipe): Nutrients {
+  return calculateEntryNutrients(
+    calculateRecipeNutrients(recipe),
+    getRecipePortionGrams(recipe),
+    1,
+  );
 }
 
 /** True if some ingredients state `nutrient` and others lack it, so that its sum is too low. */

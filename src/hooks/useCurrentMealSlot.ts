@@ -1,11 +1,11 @@
 import { useServices } from '../context/ServicesContext';
 import { useToday } from '../context/TodayContext';
 import { getDefaultMeal } from '../domain/meals';
-import type { MealSlot } from '../domain/types';
+import type { LocalDate, MealSlot } from '../domain/types';
 
-/** Returns a function that gives today and the usual meal at the time of the call. */
-export function useCurrentMealSlot(): () => MealSlot {
+/** Returns a function that gives the usual meal at the time of the call, on `date` or today. */
+export function useCurrentMealSlot(): (date?: LocalDate) => MealSlot {
   const { clock } = useServices();
   const today = useToday();
-  return () => ({ date: today, meal: getDefaultMeal(clock.getNow()) });
+  return (date = today) => ({ date, meal: getDefaultMeal(clock.getNow()) });
 }

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useServices } from '../context/ServicesContext';
@@ -33,4 +34,9 @@ export function useToast(): ToastActions {
     showSuccessToast: (message, onUndo) => presentToast({ kind: 'success', message, onUndo }),
     showErrorToast: (message) => presentToast({ kind: 'error', message }),
   };
+}
+
+/** An earlier toast would cover the controls of a new sheet or screen, and Undo could be hit. */
+export function useToastDismissalOnMount(): void {
+  useLayoutEffect(() => Toast.hide(), []);
 }

@@ -1,4 +1,5 @@
 import { createInstance, type i18n } from 'i18next';
+import { abbreviateText } from '../domain/text';
 import type { Language } from '../domain/types';
 import { de } from './de';
 import { en } from './en';
@@ -8,6 +9,9 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
+
+// The length of `{{name, abbreviate}}`, which keeps a toast short.
+const MAX_NAME_LENGTH = 26;
 
 /**
  * Hermes has no `Intl.PluralRules`. i18next then selects `_one` for a count of 1 and `_other`
@@ -21,5 +25,6 @@ export function createI18n(language: Language): i18n {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('abbreviate', (name) => abbreviateText(name, MAX_NAME_LENGTH));
   return instance;
 }

@@ -11,10 +11,8 @@ import { SHADOWS } from '../constants/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TAB_BAR_HEIGHT } from '../constants/layout';
 import { useAppTheme } from '../context/AppThemeContext';
 import { useJournalDate } from '../context/JournalDateContext';
-import { useServices } from '../context/ServicesContext';
-import { useToday } from '../context/TodayContext';
-import { getDefaultMeal } from '../domain/meals';
 import { useTabBarOffset } from '../hooks/useBottomInset';
+import { useCurrentMealSlot } from '../hooks/useCurrentMealSlot';
 import { useAppNavigation, type TabName } from './routes';
 
 const TAB_ICONS = {
@@ -61,17 +59,16 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { clock } = useServices();
   const appNavigation = useAppNavigation();
   const journalDate = useJournalDate().date;
-  const today = useToday();
+  const getCurrentSlot = useCurrentMealSlot();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const gap = isNarrow ? SPACING.xs : 10;
   const paddingBottom = useTabBarOffset();
 
   function openPlusMenu(): void {
-    const date = state.routes[state.index]?.name === 'Journal' ? journalDate : today;
-    appNavigation.navigate('PlusMenu', { slot: { date, meal: getDefaultMeal(clock.getNow()) } });
+    const date = state.routes[state.index]?.name === 'Journal' ? journalDate : undefined;
+    appNavigation.navigate('PlusMenu', { slot: getCurrentSlot(date) });
   }
 
   return (

@@ -116,3 +116,11 @@ test('an empty meal offers yesterday’s, calculated from the current foods', as
 
   expect(screen.getByRole('heading', { name: 'Breakfast, 360 kcal' })).toBeVisible();
 });
+
+test('opening a sheet dismisses the toast that would cover its actions', async () => {
+  await renderApp(data);
+  await moveBreadToLunch();
+  await pressButton('Day options');
+
+  expect(screen.queryByText('Moved to Lunch', { includeHiddenElements: true })).toBeNull();
+});

@@ -8,6 +8,7 @@ import type { SeedData } from '../seedData';
 import {
   fillField,
   fillFields,
+  getField,
   longPressButton,
   openTab,
   pressButton,
@@ -53,6 +54,14 @@ describe('a new recipe', () => {
 
     expect(screen.getByText('160 kcal')).toBeVisible();
     expect(screen.getByText('440 kcal')).toBeVisible();
+  });
+
+  test('recalculates a portion when the stepper adds one', async () => {
+    await enterStew();
+    await pressButton('More');
+
+    expect(getField('Portions')).toHaveDisplayValue('3');
+    expect(screen.getByText('293 kcal')).toBeVisible();
   });
 
   test('is saved as an own food with a "1 portion" serving', async () => {

@@ -77,15 +77,16 @@ export class Preview {
   }
 }
 
-/** Adds the `preview` fixture. A browser error or warning fails the test. */
-export const test = base.extend<{ preview: Preview }>({
-  async preview({ page, locale }, provideFixture) {
+/** Adds the `preview` fixture. An unexpected browser error or warning fails the test. */
+export const test = base.extend<{ preview: Preview; expectedConsoleMessage: RegExp | null }>({
+  expectedConsoleMessage: [null, { option: true }],
+  async preview({ page, locale, expectedConsoleMessage }, provideFixture) {
     const messages: string[] = [];
     page.on('pageerror', (error) => messages.push(error.message));
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) messages.push(message.text());
     });
     await provideFixture(new Preview(page, createI18n(locale?.startsWith('de') ? 'de' : 'en').t));
-    expect(messages).toEqual([]);
+    expect(messages.filter((message) => !expectedConsoleMessage?.test(message))).toEqual([]);
   },
 });

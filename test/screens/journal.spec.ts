@@ -52,6 +52,8 @@ test('First food and its amount', async ({ preview, t, captureScreen }) => {
   await preview.fillField(t('foodEdit.servingAmount'), '40');
   await captureScreen('food-edit-serving');
   await preview.tapButton(t('foodEdit.save'));
+  // In German, the serving's amount field has the same label as the quantity field.
+  await preview.getButton(t('common.increase')).waitFor();
   await preview.fillField(t('entry.quantity'), '150');
   await captureScreen('amount-long-name');
   await preview.tapButton(t('common.save'));

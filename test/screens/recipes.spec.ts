@@ -11,6 +11,7 @@ test('A recipe from creation to logging', async ({ page, preview, t, captureScre
     await preview.fillField(t('entry.quantity'), '3');
     if (screenName) await captureScreen(`${screenName}-amount`);
     await preview.tapButton(t('recipe.addToRecipe'));
+    await preview.getButton(t('recipe.save')).waitFor();
   }
 
   await preview.openApp();
@@ -24,7 +25,7 @@ test('A recipe from creation to logging', async ({ page, preview, t, captureScre
   await addIngredient('Oat drink');
   await preview.tapButton(t('common.increase'));
   await captureScreen('recipe-edit');
-  await page.getByText(t('common.nutrients.salt')).scrollIntoViewIfNeeded();
+  await page.getByText(t('common.nutrients.salt'), { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('recipe-preview');
   await preview.tapButton(t('recipe.save'));
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormatter } from '../../context/PreferencesContext';
 import { isFoodIncomplete } from '../../domain/foods';
 import { calculateEntryNutrients } from '../../domain/nutrients';
 import type { Food } from '../../domain/types';
@@ -21,11 +22,12 @@ interface FoodDetailsSheetProps {
 /** The food's nutrients per 100 base units, above its actions. */
 export function FoodDetailsSheet({ food, actions, onResult }: FoodDetailsSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { formatAmount } = useFormatter();
   const nutrients = calculateEntryNutrients(food, 100, 1);
   const subtitleParts = [
     food.brand,
     t(`entry.sources.${food.source}`),
-    t('foodEdit.per100', { unit: food.baseUnit }),
+    t('foods.perAmount', { amount: formatAmount(100, food.baseUnit) }),
   ];
 
   return (

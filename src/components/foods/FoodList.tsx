@@ -17,6 +17,8 @@ interface FoodListProps {
   filter: FoodListFilter;
   /** Shown after the last food, or after the empty state. */
   footer: ReactElement | null;
+  /** Set while the footer shows results of its own. */
+  isEmptyStateHidden: boolean;
   onFilterChange(filter: FoodListFilter): void;
 }
 
@@ -28,7 +30,8 @@ function isSameSection(food: FoodWithServings, neighbor: FoodWithServings | unde
   return neighbor !== undefined && getSection(neighbor) === getSection(food);
 }
 
-export function FoodList({ filter, footer, onFilterChange }: FoodListProps): ReactNode {
+export function FoodList(props: FoodListProps): ReactNode {
+  const { filter, footer, isEmptyStateHidden, onFilterChange } = props;
   const { t } = useTranslation();
   const { items: foods, loadNextPage } = useFoodList(filter);
   const paddingBottom = useTabBarClearance();
@@ -78,10 +81,12 @@ export function FoodList({ filter, footer, onFilterChange }: FoodListProps): Rea
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={
-        <FoodListEmptyState
-          filter={filter}
-          onShowAll={() => onFilterChange({ ...filter, group: 'all' })}
-        />
+        isEmptyStateHidden ? null : (
+          <FoodListEmptyState
+            filter={filter}
+            onShowAll={() => onFilterChange({ ...filter, group: 'all' })}
+          />
+        )
       }
     />
   );

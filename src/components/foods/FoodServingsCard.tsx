@@ -17,6 +17,7 @@ import { Columns } from '../ui/Columns';
 import { Divider } from '../ui/Divider';
 import { FormNumberField, FormTextField } from '../ui/FormFields';
 import { IconButton } from '../ui/IconButton';
+import { RemoveButton } from '../ui/RemoveButton';
 
 interface FoodServingsCardProps {
   baseUnit: BaseUnit;
@@ -82,13 +83,7 @@ export function FoodServingsCard({ baseUnit }: FoodServingsCardProps): ReactNode
               onPress={() => defaultField.onChange(servingId)}
               style={styles.defaultButton}
             />
-            <IconButton
-              icon="trash-outline"
-              label={t('foodEdit.removeServing')}
-              variant="plain"
-              color="secondaryText"
-              onPress={() => remove(index)}
-            />
+            <RemoveButton label={t('foodEdit.removeServing')} onPress={() => remove(index)} />
           </View>
         </View>
       ))}

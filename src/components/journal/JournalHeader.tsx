@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { useJournalDate } from '../../context/JournalDateContext';
 import { useFormatter } from '../../context/PreferencesContext';
-import { useServices } from '../../context/ServicesContext';
 import { useToday } from '../../context/TodayContext';
 import { addDays, getYear } from '../../domain/dates';
-import { getDefaultMeal } from '../../domain/meals';
+import { useCurrentMealSlot } from '../../hooks/useCurrentMealSlot';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useJournalMenus } from '../../hooks/useJournalMenus';
@@ -78,14 +77,14 @@ function DateTitle(): ReactNode {
 
 export function JournalHeader({ day }: JournalHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const getCurrentSlot = useCurrentMealSlot();
   const navigation = useAppNavigation();
   const { getDateLabel } = useDateLabels();
   const { openMenu } = useDialogs();
   const { getDayActions } = useJournalMenus();
 
   function openScanner(): void {
-    const slot = { date: day.date, meal: getDefaultMeal(clock.getNow()) };
+    const slot = getCurrentSlot(day.date);
     navigation.navigate('Scanner', { destination: { kind: 'meal', slot } });
   }
 

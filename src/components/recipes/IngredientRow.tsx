@@ -8,8 +8,8 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useEntryLabels } from '../../hooks/useEntryLabels';
 import { useStoredFood } from '../../hooks/useFoods';
 import { PortionSheet } from '../journal/PortionSheet';
-import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
+import { RemoveButton } from '../ui/RemoveButton';
 
 interface IngredientRowProps {
   ingredient: Ingredient;
@@ -46,15 +46,7 @@ export function IngredientRow({ ingredient, onChange, onRemove }: IngredientRowP
       title={name}
       subtitle={`${getEntryAmountLabel(entry)} · ${formatKcal(entry.kcal)}`}
       onPress={changeAmount}
-      accessory={
-        <IconButton
-          icon="trash-outline"
-          label={t('recipe.removeIngredient', { name })}
-          variant="plain"
-          color="secondaryText"
-          onPress={onRemove}
-        />
-      }
+      accessory={<RemoveButton label={t('recipe.removeIngredient', { name })} onPress={onRemove} />}
     />
   );
 }

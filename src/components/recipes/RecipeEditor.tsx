@@ -12,7 +12,8 @@ import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormFields';
 import { ScreenBody } from '../ui/ScreenBody';
 import { IngredientList } from './IngredientList';
-import { RecipePreview } from './RecipePreview';
+import { RecipeEnergyTiles } from './RecipeEnergyTiles';
+import { RecipePortionCard } from './RecipePortionCard';
 import { RecipeYieldCard } from './RecipeYieldCard';
 
 interface RecipeEditorProps extends PropsWithChildren {
@@ -29,7 +30,7 @@ export function RecipeEditor(props: RecipeEditorProps): ReactNode {
   const { showSuccessToast } = useToast();
   const saveFood = useSaveFood();
   const recipeForm = useRecipeForm(source, initialIngredients);
-  const { form, ingredients, setIngredients, submitForm } = recipeForm;
+  const { form, ingredients, setIngredients, previewRecipe, submitForm } = recipeForm;
 
   const appendIngredient = useEffectEvent((ingredient: Ingredient) =>
     setIngredients([...ingredients, ingredient]),
@@ -58,6 +59,7 @@ export function RecipeEditor(props: RecipeEditorProps): ReactNode {
             placeholder={t('recipe.namePlaceholder')}
           />
         </Card>
+        <RecipeEnergyTiles recipe={previewRecipe} />
         <IngredientList
           ingredients={ingredients}
           errorMessage={recipeForm.ingredientsError}
@@ -65,7 +67,7 @@ export function RecipeEditor(props: RecipeEditorProps): ReactNode {
         />
         <RecipeYieldCard ingredients={ingredients} />
       </FormProvider>
-      {ingredients.length > 0 && <RecipePreview recipe={recipeForm.previewRecipe} />}
+      {previewRecipe && <RecipePortionCard recipe={previewRecipe} />}
     </ScreenBody>
   );
 }

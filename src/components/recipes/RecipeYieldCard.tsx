@@ -32,7 +32,7 @@ export function RecipeYieldCard({ ingredients }: RecipeYieldCardProps): ReactNod
         label={t('recipe.cookedWeight')}
         suffix={getDisplayUnit('g', settings.unitSystem)}
       />
-      <Caption>{t('recipe.cookedWeightHint', { amount })}</Caption>
+      {ingredients.length > 0 && <Caption>{t('recipe.cookedWeightHint', { amount })}</Caption>}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useToastDismissalOnMount } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from './AppText';
 import { HeaderButton } from './HeaderButton';
@@ -23,6 +24,7 @@ export function Screen({ title, action, isBackDisabled, children }: ScreenProps)
   const { colors } = useAppTheme();
   const { goBack } = useAppNavigation();
   const insetStyle = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
+  useToastDismissalOnMount();
 
   return (
     <View style={[styles.screen, insetStyle, { backgroundColor: colors.background }]}>

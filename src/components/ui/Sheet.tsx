@@ -7,6 +7,7 @@ import { RADII, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useToastDismissalOnMount } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -45,6 +46,7 @@ export function Sheet(props: SheetProps): ReactNode {
     ),
   );
 
+  useToastDismissalOnMount();
   useLayoutEffect(() => {
     if (!hasAutoFocus) Keyboard.dismiss();
   }, [hasAutoFocus]);

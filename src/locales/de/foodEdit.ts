@@ -23,5 +23,5 @@ export const foodEdit: typeof en.foodEdit = {
   servingNamePlaceholder: 'z. B. Scheibe',
   servingAmount: 'Menge',
   save: 'Lebensmittel speichern',
-  saved: '{{name}} gespeichert',
+  saved: '{{name, abbreviate}} gespeichert',
 };

@@ -5,7 +5,8 @@ export const foods: typeof en.foods = {
   create: 'Anlegen',
   source: 'Quelle',
   groups: { all: 'Alle', own: 'Eigene', recipes: 'Rezepte', online: 'Online', builtin: 'Basis' },
-  deleted: '{{name}} gelöscht',
+  perAmount: 'pro {{amount}}',
+  deleted: '{{name, abbreviate}} gelöscht',
   empty: {
     noMatch: {
       title: 'Kein Treffer auf diesem Handy',

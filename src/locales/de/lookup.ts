@@ -16,7 +16,7 @@ export const lookup: typeof en.lookup = {
     submit: 'Weiter',
     repeat: 'Dieses Produkt erneut scannen',
     scanAgain: 'Neu scannen',
-    pending: 'Suche bei Open Food Facts …',
+    pending: 'Suche bei Open Food Facts\u00A0…',
     notStored:
       '{{barcode}} ist noch nicht gespeichert. Einmal angelegt, klappt der Scan auch offline.',
     lookupOff:

@@ -17,7 +17,7 @@ export const recipe: typeof en.recipe = {
   portions: 'Portionen',
   portionTooLarge: 'Eine Portion kann bis zu {{amount}} wiegen. Gib mehr Portionen an.',
   cookedWeight: 'Gewicht nach dem Kochen (optional)',
-  cookedWeightHint: 'Ohne Angabe gilt das Gewicht der Zutaten: {{amount}}.',
+  cookedWeightHint: 'Die Zutaten wiegen {{amount}} vor dem Kochen.',
   weightTooLow: 'Gib ein höheres Gewicht ein. So viele Nährstoffe passen nicht in so wenig Essen.',
   servingLabel: 'Portion',
   onePortion: '1 Portion',

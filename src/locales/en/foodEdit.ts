@@ -21,5 +21,5 @@ export const foodEdit = {
   servingNamePlaceholder: 'e.g. slice',
   servingAmount: 'Amount',
   save: 'Save food',
-  saved: '{{name}} saved',
+  saved: '{{name, abbreviate}} saved',
 };

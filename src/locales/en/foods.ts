@@ -3,7 +3,8 @@ export const foods = {
   create: 'Create',
   source: 'Source',
   groups: { all: 'All', own: 'Own', recipes: 'Recipes', online: 'Online', builtin: 'Common' },
-  deleted: '{{name}} deleted',
+  perAmount: 'per {{amount}}',
+  deleted: '{{name, abbreviate}} deleted',
   empty: {
     noMatch: {
       title: 'No match on this phone',

@@ -30,7 +30,7 @@ export const journal = {
   copyConfirm: 'Copy',
   moveEntry: 'Move to meal…',
   deleteMeal: 'Delete all entries',
-  entriesAdded_one: '{{name}} added',
+  entriesAdded_one: '{{name, abbreviate}} added',
   entriesAdded_other: '{{count}} entries added',
   entriesCopied_one: 'Entry copied · {{date}}',
   entriesCopied_other: '{{count}} entries copied · {{date}}',

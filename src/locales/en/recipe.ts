@@ -14,7 +14,7 @@ export const recipe = {
   portions: 'Portions',
   portionTooLarge: 'A portion can weigh up to {{amount}}. Enter more portions.',
   cookedWeight: 'Cooked weight (optional)',
-  cookedWeightHint: 'Without it, the weight of the ingredients is used: {{amount}}.',
+  cookedWeightHint: 'The ingredients weigh {{amount}} before cooking.',
   weightTooLow: 'Enter a higher weight. These nutrients don’t fit into so little food.',
   servingLabel: 'portion',
   onePortion: '1 portion',

@@ -47,14 +47,7 @@ export function FoodsScreen(): ReactNode {
   return (
     <TabScreen
       title={t('foods.title')}
-      action={
-        <Button
-          label={t('foods.create')}
-          size="compact"
-          variant="surface"
-          onPress={openCreateMenu}
-        />
-      }
+      action={<Button label={t('foods.create')} size="compact" onPress={openCreateMenu} />}
     >
       <View style={styles.search}>
         <SearchField
@@ -82,6 +75,7 @@ export function FoodsScreen(): ReactNode {
       <FoodList
         filter={filter}
         onFilterChange={changeFilter}
+        isEmptyStateHidden={isSubmitted}
         footer={
           offersOnlineSearch ? (
             <OnlineSearchSection

@@ -45,7 +45,6 @@ export function JournalSearchScreen({ navigation }: AppScreenProps<'JournalSearc
           >
             <Button
               label={t(`lookup.journalSearch.${mode}.emptyAction`)}
-              variant="secondary"
               size="compact"
               onPress={mode === 'latest' ? navigation.goBack : () => changeQuery('')}
             />

@@ -1,3 +1,5 @@
+import { abbreviateText } from '../../domain/text';
+
 type ImportErrorCode =
   | 'unreadableFile'
   | 'fileTooLarge'
@@ -24,8 +26,7 @@ const MAX_VALUE_LENGTH = 40;
 
 function abbreviateValue(value: unknown): string {
   if (typeof value === 'object' && value !== null) return Array.isArray(value) ? '[…]' : '{…}';
-  const text = String(value ?? '');
-  return text.length > MAX_VALUE_LENGTH ? `${text.slice(0, MAX_VALUE_LENGTH)}…` : text;
+  return abbreviateText(String(value ?? ''), MAX_VALUE_LENGTH);
 }
 
 /** An import that fails with this error has changed nothing. */

@@ -1,5 +1,5 @@
 import { readBackupStatus, updateBackupStatus } from '../../database/backupStatusRepository';
-import { readChangeCount } from '../../database/foodUsageRepository';
+import { readChangeCount } from '../../database/changeCount';
 import { saveUndoState, swapUndoState } from '../../database/undoRepository';
 import { toLocalDate } from '../../domain/dates';
 import { runStoreTransaction, type Store } from '../Store';

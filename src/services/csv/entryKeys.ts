@@ -1,6 +1,6 @@
+import { truncateText } from '../../domain/text';
 import type { EntryDraft } from '../../domain/types';
 import type { HistoryEntry } from './history';
-import { truncateText } from './textCells';
 
 export const MEAL_TOTAL_ID_PREFIX = 'meal-total:';
 

@@ -1,9 +1,9 @@
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import { normalizeSearchText } from '../../domain/searchText';
+import { truncateText } from '../../domain/text';
 
 const KEYWORD_SEPARATOR_PATTERN = /[\s\0"#()*,./:;[\]_-]+/g;
 const BLANK_PATTERN = /[\s\0-\x1f\x7f]+/g;
-const SPLIT_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
 // Leading apostrophes are part of the pattern, so that escaping is reversible for `'=1` too.
 const FORMULA_PATTERN = /^'*[=+\-@＝＋－＠]/;
@@ -13,14 +13,10 @@ export function normalizeKeyword(text: string): string {
   return normalizeSearchText(text.normalize('NFKC')).replace(KEYWORD_SEPARATOR_PATTERN, ' ').trim();
 }
 
-export function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(SPLIT_SURROGATE_PATTERN, '');
-}
-
 /** Returns `text` as a single line that fits an entry's label. */
 export function normalizeLabel(text: string): string {
   const line = text.normalize('NFC').replace(BLANK_PATTERN, ' ').trimStart();
-  return truncateText(line, MAX_TEXT_LENGTHS.name).trimEnd();
+  return truncateText(line, MAX_TEXT_LENGTHS.name);
 }
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate. */

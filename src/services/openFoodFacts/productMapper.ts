@@ -2,6 +2,7 @@ import { normalizeBarcode } from '../../domain/barcode';
 import { createOwnFood } from '../../domain/foods';
 import { isInRange, MAX_TEXT_LENGTHS, NUMBER_RANGES } from '../../domain/limits';
 import { isAmountLabel } from '../../domain/portions';
+import { truncateText } from '../../domain/text';
 import type { BaseUnit, FoodWithServings, Language, Serving } from '../../domain/types';
 import { lookup as germanText } from '../../locales/de/lookup';
 import { lookup as englishText } from '../../locales/en/lookup';
@@ -16,11 +17,6 @@ const GENERIC_SERVING_LABELS: Record<Language, string> = {
   en: englishText.servingLabel,
   de: germanText.servingLabel,
 };
-
-/** Never ends on the first half of a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(/[\s\ud800-\udbff]+$/, '');
-}
 
 function selectName(product: Product, language: Language): string | null {
   return (

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
-import { listFoodNames, listFoodUsage, readChangeCount } from '../../database/foodUsageRepository';
+import { readChangeCount } from '../../database/changeCount';
+import { listFoodNames, listFoodUsage } from '../../database/foodUsageRepository';
 import { toLocalDate } from '../../domain/dates';
 import type { Language } from '../../domain/types';
 import type { Store } from '../Store';
