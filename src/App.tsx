@@ -7,6 +7,7 @@ import { ToastHost } from './components/ui/ToastHost';
 import { JournalDateProvider } from './context/JournalDateContext';
 import { StoredPreferencesProvider } from './context/PreferencesContext';
 import { createQueryClient } from './context/queryClient';
+import { ReducedMotionProvider } from './context/ReducedMotionContext';
 import { ServicesContext } from './context/ServicesContext';
 import { StoreProvider } from './context/StoreContext';
 import { TodayProvider } from './context/TodayContext';
@@ -19,6 +20,22 @@ interface AppProps {
   services: AppServices;
 }
 
+/** Everything that depends on the database. */
+function JournalApp(): ReactNode {
+  return (
+    <StoreProvider>
+      <StoredPreferencesProvider>
+        <TodayProvider>
+          <JournalDateProvider>
+            <AppNavigator />
+            <ToastHost />
+          </JournalDateProvider>
+        </TodayProvider>
+      </StoredPreferencesProvider>
+    </StoreProvider>
+  );
+}
+
 export function App({ services }: AppProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const areFontsReady = useAppFonts();
@@ -29,18 +46,11 @@ export function App({ services }: AppProps): ReactNode {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>
-            <RecoveryBoundary FallbackComponent={StartupRecoveryScreen}>
-              <StoreProvider>
-                <StoredPreferencesProvider>
-                  <TodayProvider>
-                    <JournalDateProvider>
-                      <AppNavigator />
-                      <ToastHost />
-                    </JournalDateProvider>
-                  </TodayProvider>
-                </StoredPreferencesProvider>
-              </StoreProvider>
-            </RecoveryBoundary>
+            <ReducedMotionProvider>
+              <RecoveryBoundary FallbackComponent={StartupRecoveryScreen}>
+                <JournalApp />
+              </RecoveryBoundary>
+            </ReducedMotionProvider>
           </QueryClientProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -28,3 +28,6 @@ export const TEXT_VARIANTS = {
 } as const satisfies Record<string, TextVariantSpec>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Limits text in headers and other parts that do not scroll, so the content keeps its room. */
+export const FIXED_TEXT_MAX_SCALE = 1.3;

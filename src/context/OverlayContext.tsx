@@ -9,7 +9,7 @@ import {
 import type { View } from 'react-native';
 import { useRequiredContext } from './useRequiredContext';
 
-export interface DialogRequest {
+interface DialogRequest {
   content: ReactNode;
   onClose(): void;
 }

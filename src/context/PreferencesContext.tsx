@@ -12,7 +12,6 @@ import { useStoredSettings } from '../hooks/useStoredSettings';
 import { createI18n } from '../locales/i18n';
 import { createFormatter, type Formatter } from '../services/formatting/formatter';
 import { ColorSchemeContext } from './AppThemeContext';
-import { ReducedMotionProvider } from './ReducedMotionContext';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -65,9 +64,8 @@ export function PreferencesProvider({ settings, children }: PreferencesProviderP
       <ColorSchemeContext value={colorScheme}>
         <StatusBar style={systemBarStyle} />
         <NavigationBar style={systemBarStyle} />
-        <ReducedMotionProvider>
-          <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
-        </ReducedMotionProvider>
+
+        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
       </ColorSchemeContext>
     </PreferencesContext>
   );

@@ -12,7 +12,7 @@ const METRIC_VALUE_PER_UNIT = {
 } as const;
 
 export type Unit = keyof typeof METRIC_VALUE_PER_UNIT;
-export type MetricUnit = BaseUnit | 'kg' | 'cm';
+type MetricUnit = BaseUnit | 'kg' | 'cm';
 
 const IMPERIAL_UNITS: Record<MetricUnit, Unit> = { g: 'oz', ml: 'fl oz', kg: 'lb', cm: 'in' };
 

@@ -32,7 +32,7 @@ export interface FoodFormInput extends Record<keyof Nutrients, NumberInput> {
   macroSum?: undefined;
 }
 
-export interface FoodForm extends ValidatedForm<FoodFormInput, FoodWithServings> {
+interface FoodForm extends ValidatedForm<FoodFormInput, FoodWithServings> {
   baseUnit: BaseUnit;
   setBaseUnit(baseUnit: BaseUnit): void;
   /** True if the form started from a food without kcal. */

@@ -4,10 +4,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { indexById } from '../../src/services/backup/records';
 import { generateJournal, JOURNAL_DAY_COUNTS } from '../largeJournal';
 import { chooseFile, openExport, openImport } from './fileTransfer';
-import { test, type Preview } from './preview';
+import { test, testOnDisk, type Preview } from './preview';
 
 // The private storage of a test's browser context is several times slower than a profile's.
-const TRANSFER_TIMEOUT_MS = 240_000;
+const TRANSFER_TIMEOUT_MS = 120_000;
 
 async function downloadBackup(preview: Preview) {
   await openExport(preview);
@@ -64,24 +64,26 @@ test('an import can be undone after a reload', async ({ page, preview }) => {
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
 });
 
-test('a ten-year journal survives the round trip with progress shown', async ({
-  page,
-  preview,
-}, testInfo) => {
-  test.setTimeout(2 * TRANSFER_TIMEOUT_MS);
-  const journal = generateJournal(JOURNAL_DAY_COUNTS.tenYears);
-  const path = testInfo.outputPath('ten-years.json');
-  await writeFile(path, JSON.stringify(journal));
-  await preview.openApp('?data=empty');
-  const drawnValues = await recordDrawnProgress(page, 'Importing…');
-  await restoreBackup(preview, path);
-  const { content } = await downloadBackup(preview);
+testOnDisk(
+  'a ten-year journal survives the round trip with progress shown',
+  async ({ page, preview }, testInfo) => {
+    test.setTimeout(2 * TRANSFER_TIMEOUT_MS);
+    const journal = generateJournal(JOURNAL_DAY_COUNTS.tenYears);
+    const path = testInfo.outputPath('ten-years.json');
+    await writeFile(path, JSON.stringify(journal));
+    await preview.openApp('?data=empty');
+    const drawnValues = await recordDrawnProgress(page, 'Importing…');
+    await restoreBackup(preview, path);
+    const { content } = await downloadBackup(preview);
 
-  expect(await drawnValues.evaluate((values) => values.size)).toBeGreaterThan(5);
-  expect(content.entries.length).toBe(55_000);
-  // A diff of lists this long would take minutes to print.
-  for (const list of ['foods', 'servings', 'entries', 'weights']) {
-    expect(isDeepStrictEqual(indexById(content[list]), indexById(journal[list])), list).toBe(true);
-  }
-  expect(content.targetSets).toEqual(journal.targetSets);
-});
+    expect(await drawnValues.evaluate((values) => values.size)).toBeGreaterThan(5);
+    expect(content.entries.length).toBe(55_000);
+    // A diff of lists this long would take minutes to print.
+    for (const list of ['foods', 'servings', 'entries', 'weights']) {
+      expect(isDeepStrictEqual(indexById(content[list]), indexById(journal[list])), list).toBe(
+        true,
+      );
+    }
+    expect(content.targetSets).toEqual(journal.targetSets);
+  },
+);

@@ -90,3 +90,12 @@ export const test = base.extend<{ preview: Preview; expectedConsoleMessage: RegE
     expect(messages.filter((message) => !expectedConsoleMessage?.test(message))).toEqual([]);
   },
 });
+
+/** Uses a temporary profile on disk. Writes to an incognito profile slow down as its files grow. */
+export const testOnDisk = test.extend({
+  async context({ playwright, launchOptions }, provideFixture) {
+    const context = await playwright.chromium.launchPersistentContext('', launchOptions);
+    await provideFixture(context);
+    await context.close();
+  },
+});

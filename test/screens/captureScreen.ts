@@ -1,9 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { MIN_TOUCH_SIZE } from '../../src/constants/layout';
 import { test as previewTest } from '../e2e/preview';
 
 const SETTLE_DURATION_MS = 300;
+const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab']
+  .map((role) => `[role="${role}"]`)
+  .join(',');
 
 async function emulateSafeArea(page: Page) {
   const hasNotch = page.viewportSize().height > 800;
@@ -22,9 +26,25 @@ async function listSeriousViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`));
 }
 
+function listSmallTouchTargets(page: Page) {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map(
+            (control) =>
+              `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth} × ${control.offsetHeight}`,
+          ),
+      MIN_TOUCH_SIZE,
+    );
+}
+
 interface ScreenFixtures {
   t: TFunction;
-  /** Saves screenshots/<project>/<name>.png and runs an accessibility scan on that state. */
+  /** Saves screenshots/<project>/<name>.png and checks that state with axe and for small controls. */
   captureScreen(name: string): Promise<void>;
 }
 
@@ -36,6 +56,7 @@ export const test = previewTest.extend<ScreenFixtures>({
       await page.waitForTimeout(SETTLE_DURATION_MS);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
       expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
+      expect.soft(await listSmallTouchTargets(page), `touch targets of ${name}`).toEqual([]);
     });
   },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { FIXED_TEXT_MAX_SCALE } from '../../constants/typography';
 import { useFormatter } from '../../context/PreferencesContext';
 import { calculateRemainingKcal, getTargetKcal } from '../../domain/targets';
 import type { MealSlot } from '../../domain/types';
@@ -40,10 +41,15 @@ export function AddEntryTitle({ slot, onChange }: AddEntryTitleProps): ReactNode
       style={styles.title}
     >
       <View style={styles.mealRow}>
-        <AppText variant="heading">{t(`common.meals.${slot.meal}`)}</AppText>
+        <AppText maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE} variant="heading">
+          {t(`common.meals.${slot.meal}`)}
+        </AppText>
         <Icon name="chevron-down" size={16} />
       </View>
-      <Caption align="center">{`${getDateLabel(slot.date)} · ${balance}`}</Caption>
+      <Caption
+        maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
+        align="center"
+      >{`${getDateLabel(slot.date)} · ${balance}`}</Caption>
     </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { FIXED_TEXT_MAX_SCALE } from '../../constants/typography';
 import { useJournalDate } from '../../context/JournalDateContext';
 import { useFormatter } from '../../context/PreferencesContext';
 import { useToday } from '../../context/TodayContext';
@@ -65,10 +66,15 @@ function DateTitle(): ReactNode {
       onPress={changeDate}
       style={styles.dateTitle}
     >
-      <AppText variant="value" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="value"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
+      >
         {relativeDayName ?? formatDate(date, 'monthDay')}
       </AppText>
-      <Caption align="center" maxFontSizeMultiplier={1.3}>
+      <Caption align="center" maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
         {relativeDayName ? getCalendarLabel(date) : weekdayLabel}
       </Caption>
     </Touchable>

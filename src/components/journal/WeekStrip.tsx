@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/layout';
+import { FIXED_TEXT_MAX_SCALE } from '../../constants/typography';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useJournalDate } from '../../context/JournalDateContext';
 import { useFormatter } from '../../context/PreferencesContext';
@@ -15,9 +16,6 @@ import { Caption } from '../ui/Caption';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Touchable } from '../ui/Touchable';
 import { DaySwipe } from './DaySwipe';
-
-// Seven columns leave little room, and each day's label repeats its content for screen readers.
-const MAX_TEXT_SCALE = 1.25;
 
 interface WeekDayProps {
   date: LocalDate;
@@ -62,7 +60,7 @@ function WeekDay(props: WeekDayProps): ReactNode {
       <Caption
         color={isSelected || isToday ? 'text' : 'secondaryText'}
         weight={isToday ? 'bold' : 'medium'}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
       >
         {formatDate(date, 'weekdayShort')}
       </Caption>
@@ -72,7 +70,7 @@ function WeekDay(props: WeekDayProps): ReactNode {
         fraction={getRingFraction(props)}
         color={isOverTarget(targetKcal, eatenKcal ?? 0) ? 'error' : 'text'}
       >
-        <Caption color="text" weight="semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Caption color="text" weight="semibold" maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
           {getDayOfMonth(date)}
         </Caption>
       </ProgressRing>

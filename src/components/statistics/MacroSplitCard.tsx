@@ -70,7 +70,13 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
   },
   legend: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xs,
+  },
   name: { flexGrow: 1 },
-  share: { minWidth: 44 },
+  share: { minWidth: 44, paddingLeft: SPACING.xs },
 });

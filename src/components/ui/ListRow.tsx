@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { AppText } from './AppText';
@@ -8,6 +8,12 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
 import { ValueText } from './ValueText';
+
+// At the default text size. With less room, the detail and the measurement wrap below the title.
+const MIN_TITLE_WIDTH = 96;
+
+// Above this system text size, the title needs the icon's room.
+const MAX_ICON_FONT_SCALE = 1.6;
 
 interface RowContentProps {
   title: string;
@@ -40,13 +46,14 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const measurementText = measurement && `${measurement.value} ${measurement.unit}`;
   const label = [title, subtitle, detail, measurementText].filter(Boolean).join(', ');
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={color} />}
+      {icon && fontScale <= MAX_ICON_FONT_SCALE && <IconTile icon={icon} color={color} />}
       <View style={styles.columns}>
-        <View style={styles.titleColumn}>
+        <View style={[styles.titleColumn, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText weight="medium" color={color} numberOfLines={3}>
             {title}
           </AppText>
@@ -98,5 +105,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  titleColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  titleColumn: { flexGrow: 1, flexShrink: 1 },
 });

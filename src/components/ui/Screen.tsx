@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { FIXED_TEXT_MAX_SCALE } from '../../constants/typography';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useToastDismissalOnMount } from '../../hooks/useToast';
@@ -39,7 +40,13 @@ export function Screen({ title, action, isBackDisabled, children }: ScreenProps)
         </View>
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <AppText variant="heading" role="heading" align="center" numberOfLines={2}>
+            <AppText
+              variant="heading"
+              role="heading"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
+            >
               {title}
             </AppText>
           ) : (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/layout';
+import { FIXED_TEXT_MAX_SCALE } from '../../constants/typography';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { Caption } from './Caption';
 import type { ChoiceControlProps } from './Choice';
@@ -28,7 +29,11 @@ export function SegmentedControl<Value>(props: ChoiceControlProps<Value>): React
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>
-              <Caption weight="semibold" color={isSelected ? 'inverseText' : 'secondaryText'}>
+              <Caption
+                maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
+                weight="semibold"
+                color={isSelected ? 'inverseText' : 'secondaryText'}
+              >
                 {label}
               </Caption>
             </View>

@@ -4,6 +4,7 @@ import { Animated, Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/layout';
+import { FIXED_TEXT_MAX_SCALE } from '../../constants/typography';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -78,7 +79,13 @@ export function Sheet(props: SheetProps): ReactNode {
           <View>
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
             <View style={styles.header}>
-              <AppText variant="value" role="heading" numberOfLines={3} style={styles.title}>
+              <AppText
+                variant="value"
+                role="heading"
+                numberOfLines={3}
+                maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               {actions}

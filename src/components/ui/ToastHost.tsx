@@ -19,7 +19,7 @@ function ToastBanner({ kind, message, onUndo }: ToastContent): ReactNode {
   return (
     <View style={[styles.banner, { backgroundColor: colors.text }]}>
       <Icon name={kind === 'error' ? 'alert-circle' : 'checkmark-circle'} color="inverseText" />
-      <AppText color="inverseText" numberOfLines={4} style={styles.message}>
+      <AppText color="inverseText" style={styles.message}>
         {message}
       </AppText>
       {onUndo && (

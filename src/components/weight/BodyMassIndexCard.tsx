@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.md,
   },
   scale: { height: 2 * MARKER_SIZE },
   track: {

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { IconTile } from '../../components/ui/IconTile';
 import { Touchable } from '../../components/ui/Touchable';
 import { RADII, SPACING, TAB_BAR_HEIGHT } from '../../constants/layout';
+import { FIXED_TEXT_MAX_SCALE } from '../../constants/typography';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useOverlayState } from '../../context/OverlayContext';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
@@ -30,7 +31,7 @@ function ActionTile({ label, icon, onPress }: ActionTileProps): ReactNode {
       style={[styles.tile, { backgroundColor: colors.surface }]}
     >
       <IconTile icon={icon} size="large" />
-      <AppText weight="semibold" align="center">
+      <AppText maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE} weight="semibold" align="center">
         {label}
       </AppText>
     </Touchable>
