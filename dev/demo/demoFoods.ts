@@ -35,7 +35,6 @@ export const DEMO_FOODS = {
     ...defineFood('Skyr', [63, 11, 4, 0.2, 4, 0, 0.1], ['tub', 150]),
     isFavorite: true,
   },
-  curry: defineFood('Lentil curry', [132, 7, 15, 4.2, 2.5, 4, 0.7], ['bowl', 420]),
   chickenBowl: defineFood('Chicken rice bowl', [145, 11, 16, 3.8, 2, 1.5, 0.6], ['bowl', 430]),
   wrap: defineFood('Falafel wrap', [205, 7, 26, 7.5, 3, 4, 1], ['wrap', 290]),
   salad: defineFood('Side salad', [70, 1.4, 4, 5, 3, 1.8, 0.4], ['bowl', 130]),

@@ -20,11 +20,14 @@ import {
 } from '../../src/domain/types';
 import { saveFood } from '../../src/services/journal/foodWrites';
 import type { Store } from '../../src/services/Store';
-import { DEMO_FOODS as foods } from './demoFoods';
+import { DEMO_CATALOG_FOODS } from './demoCatalogFoods';
+import { DEMO_FOODS } from './demoFoods';
 
 const DAY_COUNT = 120;
 const UNLOGGED_DAY_SHARE = 0.07;
 const SKIPPED_WEIGH_IN_SHARE = 0.25;
+
+const foods = { ...DEMO_FOODS, ...DEMO_CATALOG_FOODS };
 
 type RandomSource = () => number;
 
@@ -34,7 +37,7 @@ function serveFood(food: FoodWithServings, quantity: number = 1): EntrySnapshot 
 
 const MENUS: Record<Meal, EntrySnapshot[][]> = {
   breakfast: [
-    [serveFood(foods.oats, 2), serveFood(foods.berries), serveFood(foods.oatDrink)],
+    [serveFood(foods.oats, 2), serveFood(foods.banana), serveFood(foods.oatDrink)],
     [serveFood(foods.overnightOats), serveFood(foods.flatWhite)],
     [serveFood(foods.bread, 2), serveFood(foods.omelette)],
   ],
@@ -53,7 +56,7 @@ const MENUS: Record<Meal, EntrySnapshot[][]> = {
   ],
   snack: [
     [serveFood(foods.skyr), serveFood(foods.berries)],
-    [serveFood(foods.trailMix), serveFood(foods.flatWhite)],
+    [serveFood(foods.trailMix), serveFood(foods.apple)],
     [serveFood(foods.proteinBar)],
   ],
 };

@@ -28,3 +28,8 @@ export function convertToMetric(value: number, unit: Unit): number {
 export function convertFromMetric(metricValue: number, unit: Unit): number {
   return metricValue / METRIC_VALUE_PER_UNIT[unit];
 }
+
+/** Returns the amount in base units that nutrients are stated for: 100 g or ml, or 1 oz or fl oz. */
+export function getReferenceAmount(baseUnit: BaseUnit, unitSystem: UnitSystem): number {
+  return unitSystem === 'imperial' ? convertToMetric(1, IMPERIAL_UNITS[baseUnit]) : 100;
+}

@@ -3,7 +3,7 @@ import { usePreferences } from '../context/PreferencesContext';
 import { isFoodIncomplete } from '../domain/foods';
 import { calculateEntryNutrients } from '../domain/nutrients';
 import type { Food } from '../domain/types';
-import { convertToMetric, getDisplayUnit } from '../domain/units';
+import { getReferenceAmount } from '../domain/units';
 
 interface FoodLabels {
   /** "250 kcal per 100 g", "71 kcal per 1 oz" or "Incomplete". */
@@ -18,10 +18,7 @@ export function useFoodLabels(): FoodLabels {
 
   function getEnergyDensityLabel(food: Food): string {
     if (isFoodIncomplete(food)) return t('entry.incomplete');
-    const referenceAmount =
-      settings.unitSystem === 'metric'
-        ? 100
-        : convertToMetric(1, getDisplayUnit(food.baseUnit, 'imperial'));
+    const referenceAmount = getReferenceAmount(food.baseUnit, settings.unitSystem);
     return t('entry.kcalPerAmount', {
       kcal: formatter.formatKcal(calculateEntryNutrients(food, referenceAmount, 1).kcal),
       amount: formatter.formatAmount(referenceAmount, food.baseUnit),

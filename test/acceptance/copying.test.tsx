@@ -112,7 +112,7 @@ test('a screen reader can run a long-press action directly', async () => {
 
 test('an empty meal offers yesterday’s, calculated from the current foods', async () => {
   await renderApp({ ...data, entries: entries.map((entry) => ({ ...entry, date: YESTERDAY })) });
-  await pressButton('Same as yesterday, House bread, Latte · 360 kcal');
+  await pressButton('Same as yesterday, House bread + Latte · 360 kcal');
 
   expect(screen.getByRole('heading', { name: 'Breakfast, 360 kcal' })).toBeVisible();
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormatter } from '../../context/PreferencesContext';
+import { useFormatter, usePreferences } from '../../context/PreferencesContext';
 import { isFoodIncomplete } from '../../domain/foods';
 import { calculateEntryNutrients } from '../../domain/nutrients';
 import type { Food } from '../../domain/types';
+import { getReferenceAmount } from '../../domain/units';
 import type { MenuAction } from '../../hooks/useDialogs';
 import { NutrientPreview } from '../journal/NutrientPreview';
 import { SecondaryNutrients } from '../journal/SecondaryNutrients';
@@ -19,15 +20,16 @@ interface FoodDetailsSheetProps {
   onResult(action: MenuAction): void;
 }
 
-/** The food's nutrients per 100 base units, above its actions. */
+/** The food's nutrients above its actions. */
 export function FoodDetailsSheet({ food, actions, onResult }: FoodDetailsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
-  const nutrients = calculateEntryNutrients(food, 100, 1);
+  const amount = getReferenceAmount(food.baseUnit, usePreferences().settings.unitSystem);
+  const nutrients = calculateEntryNutrients(food, amount, 1);
   const subtitleParts = [
     food.brand,
     t(`entry.sources.${food.source}`),
-    t('foods.perAmount', { amount: formatAmount(100, food.baseUnit) }),
+    t('foods.perAmount', { amount: formatAmount(amount, food.baseUnit) }),
   ];
 
   return (

@@ -24,7 +24,7 @@ export function RepeatMealRow({ date, drafts }: RepeatMealRowProps): ReactNode {
     <ListRow
       icon="repeat"
       title={t(isToday ? 'journal.repeatYesterday' : 'journal.repeatPreviousDay')}
-      subtitle={`${drafts.map(getEntryName).join(', ')} · ${formatKcal(sumNutrients(drafts).kcal)}`}
+      subtitle={`${drafts.map(getEntryName).join(' + ')} · ${formatKcal(sumNutrients(drafts).kcal)}`}
       onPress={() => addEntries(drafts)}
     />
   );

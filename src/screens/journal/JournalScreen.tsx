@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
-import { CalorieCard } from '../../components/journal/CalorieCard';
+import { DayCards } from '../../components/journal/DayCards';
 import { DaySwipe } from '../../components/journal/DaySwipe';
-import { EmptyDayHint } from '../../components/journal/EmptyDayHint';
 import { JournalHeader } from '../../components/journal/JournalHeader';
-import { MacroCards } from '../../components/journal/MacroCards';
-import { MealCard } from '../../components/journal/MealCard';
 import { WeekStrip } from '../../components/journal/WeekStrip';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { TabScreen } from '../../components/ui/TabScreen';
-import { JournalWeightRow } from '../../components/weight/JournalWeightRow';
 import { useJournalDate } from '../../context/JournalDateContext';
-import { getTargetKcal, getTargetsForDate } from '../../domain/targets';
 import { useTabBarClearance } from '../../hooks/useBottomInset';
 import { useJournalDay } from '../../hooks/useJournalQueries';
 import { useTargetSets } from '../../hooks/useTargets';
@@ -27,19 +22,7 @@ export function JournalScreen(): ReactNode {
       <ScreenBody paddingBottom={paddingBottom}>
         <WeekStrip targetSets={targetSets} />
         <DaySwipe>
-          <CalorieCard
-            eatenKcal={day.total.kcal}
-            targetKcal={getTargetKcal(targetSets, day.date)}
-          />
-          {day.entries.length === 0 ? (
-            <EmptyDayHint />
-          ) : (
-            <MacroCards total={day.total} targets={getTargetsForDate(targetSets, day.date)} />
-          )}
-          {day.meals.map((meal) => (
-            <MealCard key={meal.slot.meal} meal={meal} />
-          ))}
-          <JournalWeightRow date={day.date} />
+          <DayCards day={day} targetSets={targetSets} />
         </DaySwipe>
       </ScreenBody>
     </TabScreen>
