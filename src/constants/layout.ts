@@ -18,3 +18,6 @@ export const MIN_TOUCH_SIZE = 44;
 export const TAB_BAR_HEIGHT = 62;
 
 export const ANIMATION_DURATION_MS = 250;
+
+/** Fills a wrapping row. With `flexShrink`, Yoga would squeeze such a child instead of wrapping. */
+export const WRAPPING_FILL_STYLE = { flexGrow: 1, maxWidth: '100%' } as const;

@@ -37,3 +37,12 @@ test('returns to the home bar when the keyboard closes', () => {
 
   expect(inset.current).toBe(34);
 });
+
+test('returns to the home bar after a mount while the keyboard is closing', () => {
+  emitKeyboardEvent('keyboardDidShow');
+  const inset = renderInset();
+  expect(inset.current).toBe(334);
+
+  emitKeyboardEvent('keyboardDidHide');
+  expect(inset.current).toBe(34);
+});

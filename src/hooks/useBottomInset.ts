@@ -9,15 +9,14 @@ function useKeyboardHeight(): number {
     Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
   );
   useEffect(() => {
-    // Android emits only the "did" events.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
+    // Android emits only the "did" events. iOS needs them for a mount during the animation.
+    const subscriptions = (['Will', 'Did'] as const).flatMap((phase) => [
       Keyboard.addListener(`keyboard${phase}Show`, (event) => {
-        Keyboard.scheduleLayoutAnimation(event);
+        if (phase === 'Will') Keyboard.scheduleLayoutAnimation(event);
         setHeight(event.endCoordinates.height);
       }),
       Keyboard.addListener(`keyboard${phase}Hide`, () => setHeight(0)),
-    ];
+    ]);
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
   return height;

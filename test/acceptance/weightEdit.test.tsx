@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { Database } from '../../src/database/tables';
 import { listWeightsInRange } from '../../src/database/weightRepository';
 import { SUPPORTED_DATE_RANGE } from '../../src/domain/dates';
@@ -35,12 +35,11 @@ test('acceptance check 7: 165.0 lb is stored as 74.8 kg and displays as 165.0 lb
 test('the sheet opens focused on the last weight, selected', async () => {
   await renderApp({ weights: [buildWeight('2027-01-02', 76), buildWeight(YESTERDAY, 75)] });
   await pressButton('Add weight');
+  const setSelection = jest.fn();
+  fireEvent(getField('Weight'), 'focus', { currentTarget: { setSelection } });
 
-  expect(getField('Weight').props).toMatchObject({
-    value: '75.0',
-    autoFocus: true,
-    selectTextOnFocus: true,
-  });
+  expect(getField('Weight').props).toMatchObject({ value: '75.0', autoFocus: true });
+  expect(setSelection).toHaveBeenCalledWith(0, 4);
 });
 
 test('the Journal row adds the weight to the day that it shows', async () => {

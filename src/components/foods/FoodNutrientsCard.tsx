@@ -26,6 +26,7 @@ export function FoodNutrientsCard(props: FoodNutrientsCardProps): ReactNode {
       title={t('foodEdit.nutrients')}
       accessory={
         <SegmentedControl
+          isCompact
           label={t('foodEdit.baseUnit')}
           choices={BASE_UNITS.map((unit) => ({
             value: unit,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING } from '../../constants/layout';
+import { RADII, SPACING, WRAPPING_FILL_STYLE } from '../../constants/layout';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useFormatter } from '../../context/PreferencesContext';
 import { MACROS, type Nutrients } from '../../domain/types';
@@ -61,8 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   macros: {
-    flexGrow: 1,
-    flexShrink: 1,
+    ...WRAPPING_FILL_STYLE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

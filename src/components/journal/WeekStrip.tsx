@@ -74,7 +74,10 @@ function WeekDay(props: WeekDayProps): ReactNode {
           {getDayOfMonth(date)}
         </Caption>
       </ProgressRing>
-      <View style={[styles.todayDot, isToday && { backgroundColor: colors.text }]} />
+      <View
+        collapsable={false}
+        style={[styles.todayDot, isToday && { backgroundColor: colors.text }]}
+      />
     </Touchable>
   );
 }

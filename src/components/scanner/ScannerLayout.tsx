@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -21,6 +23,7 @@ interface ScannerLayoutProps {
 /** The camera with its overlay. It is dark in both themes. */
 export function ScannerLayout({ scanner, subtitle, panelContent }: ScannerLayoutProps): ReactNode {
   const { BarcodeCamera } = useServices().camera;
+  const isFocused = useIsFocused();
   const [isTyping, setIsTyping] = useState(false);
   // The text lives here, so a mistyped digit can be corrected after a miss.
   const [typedText, setTypedText] = useState('');
@@ -49,6 +52,7 @@ export function ScannerLayout({ scanner, subtitle, panelContent }: ScannerLayout
   return (
     <ColorSchemeContext value="dark">
       <StatusBar style="light" />
+      {isFocused && <NavigationBar style="light" />}
       <View style={styles.screen}>
         {scanner.isCameraOn && (
           <BarcodeCamera

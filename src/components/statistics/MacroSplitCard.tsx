@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '../../constants/layout';
+import { SPACING, WRAPPING_FILL_STYLE } from '../../constants/layout';
 import { useFormatter } from '../../context/PreferencesContext';
 import { calculateMacroPercentages } from '../../domain/intakeStatistics';
 import { MACROS, type Nutrients } from '../../domain/types';
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg,
   },
-  legend: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
+  legend: { ...WRAPPING_FILL_STYLE, gap: SPACING.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

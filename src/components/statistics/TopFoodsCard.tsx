@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '../../constants/layout';
+import { SPACING, WRAPPING_FILL_STYLE } from '../../constants/layout';
 import { useFormatter } from '../../context/PreferencesContext';
 import type { TopFood } from '../../database/topFoodsQuery';
 import { useEntryLabels } from '../../hooks/useEntryLabels';
@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: WRAPPING_FILL_STYLE,
   amounts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
 });

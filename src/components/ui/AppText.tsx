@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import {
   FONT_FAMILIES,
@@ -30,6 +30,10 @@ export function AppText({
   const { colors } = useAppTheme();
   const { weight: variantWeight, maxScale, ...metrics } = TEXT_VARIANTS[variant];
   const fontFamily = FONT_FAMILIES[weight ?? variantWeight];
+  // Android applies `maxFontSizeMultiplier` to the font size, but not to the line height.
+  const needsNaturalLineHeight =
+    Platform.OS === 'android' &&
+    PixelRatio.getFontScale() > (textProps.maxFontSizeMultiplier ?? maxScale);
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
@@ -37,6 +41,7 @@ export function AppText({
       style={[
         { ...metrics, fontFamily, color: colors[color], textAlign: align },
         isTabular && styles.tabular,
+        needsNaturalLineHeight && styles.naturalLineHeight,
         style,
       ]}
     />
@@ -44,5 +49,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  naturalLineHeight: { lineHeight: undefined, includeFontPadding: false },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -10,6 +10,10 @@ import { MIN_TOUCH_SIZE } from '../../constants/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../constants/typography';
 import { useAppTheme } from '../../context/AppThemeContext';
 
+// iOS ignores `selectTextOnFocus` on a tap and on `autoFocus`. Android applies it again when the
+// focused input is resized, so the second typed digit would replace the first.
+const SELECTS_MANUALLY = Platform.OS === 'ios' || Platform.OS === 'android';
+
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   /** `title` is for a screen's one main value. */
@@ -22,8 +26,7 @@ export function AppTextInput({ variant = 'body', ...inputProps }: AppTextInputPr
   const { fontSize, maxScale } = TEXT_VARIANTS[variant];
 
   function handleFocus(event: FocusEvent): void {
-    // iOS applies `selectTextOnFocus` only to a focus() call, not to a tap or to `autoFocus`.
-    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+    if (SELECTS_MANUALLY && inputProps.selectTextOnFocus) {
       (event.currentTarget as TextInput).setSelection(0, inputProps.value?.length ?? 0);
     }
     inputProps.onFocus?.(event);
@@ -37,6 +40,7 @@ export function AppTextInput({ variant = 'body', ...inputProps }: AppTextInputPr
       maxFontSizeMultiplier={maxScale}
       autoComplete="off"
       {...inputProps}
+      selectTextOnFocus={!SELECTS_MANUALLY && inputProps.selectTextOnFocus}
       onFocus={handleFocus}
       style={[styles.input, styles[variant], { fontSize, color: colors.text }]}
     />

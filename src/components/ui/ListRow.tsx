@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { SPACING } from '../../constants/layout';
+import { SPACING, WRAPPING_FILL_STYLE } from '../../constants/layout';
 import { AppText } from './AppText';
 import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  titleColumn: { flexGrow: 1, flexShrink: 1 },
+  titleColumn: WRAPPING_FILL_STYLE,
 });

@@ -9,7 +9,12 @@ import { Touchable } from './Touchable';
 
 const SEGMENT_INSET = 3;
 
-export function SegmentedControl<Value>(props: ChoiceControlProps<Value>): ReactNode {
+interface SegmentedControlProps<Value> extends ChoiceControlProps<Value> {
+  /** Sizes the control to its labels instead of filling the row. */
+  isCompact?: boolean;
+}
+
+export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View
@@ -26,9 +31,13 @@ export function SegmentedControl<Value>(props: ChoiceControlProps<Value>): React
             aria-checked={isSelected}
             hasSelectionHaptic
             onPress={() => props.onSelect(value)}
-            style={styles.target}
+            style={[styles.target, { flexGrow: props.isCompact ? 0 : 1 }]}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>
+            {/* Android loses the radius of a flattened view that later gains a background. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && { backgroundColor: colors.text }]}
+            >
               <Caption
                 maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
                 weight="semibold"
@@ -51,7 +60,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: RADII.field + SEGMENT_INSET,
   },
-  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: SEGMENT_INSET },
+  target: { minHeight: MIN_TOUCH_SIZE, padding: SEGMENT_INSET },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

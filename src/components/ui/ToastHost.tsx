@@ -26,6 +26,8 @@ function ToastBanner({ kind, message, onUndo }: ToastContent): ReactNode {
         <Button
           label={t('common.undo')}
           size="compact"
+          // Otherwise the toast's swipe handler takes the touch after a movement of 2 points.
+          cancelable={false}
           onPress={() => {
             Toast.hide();
             return onUndo();
