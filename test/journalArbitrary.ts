@@ -33,7 +33,7 @@ function generateText(maxLength: number) {
 const id = fc.constantFrom('a', 'b', 'c', 'd', '1', '__proto__');
 const date = fc.constantFrom('1900-01-01', '2024-02-29', '2027-01-11', '2027-01-12', '2199-12-31');
 const timestamp = fc.constantFrom('01', '02', '03').map((day) => `2027-01-${day}T08:00:00.000Z`);
-const name = generateText(MAX_TEXT_LENGTHS.name);
+const name = generateText(MAX_TEXT_LENGTHS.name).filter((text) => text.trim() !== '');
 const baseUnit = fc.constantFrom(...BASE_UNITS);
 const amount = generateNumber(0.0001, 10_000);
 const weightKg = generateNumber(20, 400);

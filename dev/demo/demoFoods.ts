@@ -1,8 +1,6 @@
 import { createOwnFood } from '../../src/domain/foods';
 import { buildNutrientsPer100 } from '../../src/domain/nutrients';
-import { GRAM_NUTRIENTS, type BaseUnit, type FoodWithServings } from '../../src/domain/types';
-
-const NUTRIENT_ORDER = ['kcal', ...GRAM_NUTRIENTS];
+import { ALL_NUTRIENTS, type BaseUnit, type FoodWithServings } from '../../src/domain/types';
 
 /** `valuesPer100` holds kcal, protein, carbs, fat, sugar, fiber and salt. */
 function defineFood(
@@ -14,7 +12,7 @@ function defineFood(
   const foodId = `demo-${name.toLowerCase().replace(/\W+/g, '-')}`;
   return {
     ...createOwnFood(foodId, name),
-    ...buildNutrientsPer100((nutrient) => valuesPer100[NUTRIENT_ORDER.indexOf(nutrient)] ?? null),
+    ...buildNutrientsPer100((nutrient) => valuesPer100[ALL_NUTRIENTS.indexOf(nutrient)] ?? null),
     baseUnit,
     servings: [{ id: `${foodId}-serving`, foodId, label, amount, isDefault: true }],
   };

@@ -32,3 +32,7 @@ export function updateBackupStatus(
     await upsertRows(transaction, 'backupStatus', 'id', [row]);
   });
 }
+
+export async function clearBackupStatus(database: Database): Promise<void> {
+  await database.deleteFrom('backupStatus').execute();
+}

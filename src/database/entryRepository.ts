@@ -3,7 +3,7 @@ import { buildNutrients } from '../domain/nutrients';
 import { entrySchema } from '../domain/schemas';
 import { buildSearchColumn } from '../domain/searchText';
 import {
-  GRAM_NUTRIENTS,
+  ALL_NUTRIENTS,
   type DailyTotal,
   type DateRange,
   type JournalEntry,
@@ -15,7 +15,6 @@ import { upsertRows } from './upsertRows';
 import { buildValueList } from './valueList';
 
 const ENTRY_COLUMNS = entrySchema.keyof().options;
-const NUTRIENT_COLUMNS = ['kcal', ...GRAM_NUTRIENTS] as const;
 
 // Breaks ties between entries that were created in the same millisecond.
 export const INSERTION_ORDER = sql`rowid`;
@@ -39,25 +38,12 @@ export function listEntriesByDate(database: Database, date: LocalDate): Promise<
     .execute();
 }
 
-export async function findLatestEntryOfFood(
-  database: Database,
-  foodId: string,
-): Promise<JournalEntry | null> {
-  const entry = await selectEntries(database)
-    .where('foodId', '=', foodId)
-    .orderBy('createdAt', 'desc')
-    .orderBy(INSERTION_ORDER, 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return entry ?? null;
-}
-
 /** One total per date that has entries, oldest first. */
 export async function listDailyTotals(database: Database, range: DateRange): Promise<DailyTotal[]> {
   const rows = await database
     .selectFrom('entries')
     .select('date')
-    .select(({ fn }) => NUTRIENT_COLUMNS.map((column) => fn.sum<number | null>(column).as(column)))
+    .select(({ fn }) => ALL_NUTRIENTS.map((column) => fn.sum<number | null>(column).as(column)))
     .where('date', '>=', range.startDate)
     .where('date', '<=', range.endDate)
     .groupBy('date')

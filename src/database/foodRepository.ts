@@ -17,7 +17,7 @@ export function toFoodRow(food: Food): FoodRow {
   };
 }
 
-export function fromFoodRow({ searchText, ...row }: FoodRow): Food {
+function fromFoodRow({ searchText, ...row }: FoodRow): Food {
   return {
     ...row,
     isFavorite: Boolean(row.isFavorite),
@@ -94,4 +94,18 @@ export async function isFoodLogged(database: Database, foodId: string): Promise<
 /** Also deletes the food's servings. It fails if an entry refers to the food. */
 export async function deleteFood(database: Database, foodId: string): Promise<void> {
   await database.deleteFrom('foods').where('id', '=', foodId).execute();
+}
+
+/** Includes soft-deleted foods. */
+export async function listAllFoods(database: Database): Promise<Food[]> {
+  const rows = await database.selectFrom('foods').selectAll().orderBy('id').execute();
+  return rows.map(fromFoodRow);
+}
+
+export async function clearBarcodes(database: Database, foodIds: readonly string[]): Promise<void> {
+  await database
+    .updateTable('foods')
+    .set('externalCode', null)
+    .where('id', 'in', buildValueList(foodIds))
+    .execute();
 }

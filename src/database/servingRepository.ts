@@ -10,7 +10,7 @@ export function toServingRow(serving: Serving, position: number): ServingRow {
   return { ...serving, isDefault: Number(serving.isDefault), position };
 }
 
-export function fromServingRow({ id, foodId, label, amount, isDefault }: ServingRow): Serving {
+function fromServingRow({ id, foodId, label, amount, isDefault }: ServingRow): Serving {
   return { id, foodId, label, amount, isDefault: Boolean(isDefault) };
 }
 
@@ -46,4 +46,11 @@ export function replaceServings(
       .execute();
     await upsertRows(transaction, 'servings', 'id', rows);
   });
+}
+
+export async function deleteServings(
+  database: Database,
+  servingIds: readonly string[],
+): Promise<void> {
+  await database.deleteFrom('servings').where('id', 'in', buildValueList(servingIds)).execute();
 }

@@ -52,6 +52,10 @@ export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
 
+export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return getYear(firstDate) === getYear(secondDate);
+}
+
 export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(8));
 }

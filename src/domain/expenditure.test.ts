@@ -137,3 +137,10 @@ test('the coverage counts the days, logged days and weighed weeks so far', () =>
     weighedWeekCount: 2,
   });
 });
+
+test.each([
+  ['logged days', { getLoggedShare: (daysAgo) => (daysAgo > 24 ? 1 : 0) }],
+  ['weights', { isWeighed: (daysAgo) => daysAgo > 24 }],
+])('there is no estimate without recent %s', (_, options) => {
+  expect(estimateKcal(options)).toBeNull();
+});

@@ -10,7 +10,7 @@ import {
   selectExpenditureWindow,
   type ExpenditureInput,
   type ExpenditureWindow,
-  type LoggedDay,
+  type IntakeSample,
 } from './expenditureWindow';
 import { isInRange } from './limits';
 import { roundHalfUp } from './rounding';
@@ -50,7 +50,7 @@ export function roundEstimatedKcal(kcal: number): number {
   return roundHalfUp(kcal / KCAL_STEP) * KCAL_STEP;
 }
 
-function listPlanDeviations(loggedDays: readonly LoggedDay[]): number[] {
+function listPlanDeviations(loggedDays: readonly IntakeSample[]): number[] {
   return loggedDays.map(({ kcal, plannedKcal }) => kcal - plannedKcal);
 }
 

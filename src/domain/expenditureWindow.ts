@@ -7,6 +7,9 @@ export const MAX_WINDOW_DAY_COUNT = 56;
 
 const MIN_LOGGED_DAYS_PER_WEEK = 4;
 
+/** The last three weeks must hold the data of this many weeks. */
+const MIN_RECENT_WEEK_COUNT = 2;
+
 /** A day below this share of its planned intake is treated as partly logged. */
 const MIN_LOGGED_SHARE = 0.5;
 
@@ -17,7 +20,7 @@ export interface ExpenditureInput {
   today: LocalDate;
 }
 
-export interface LoggedDay {
+export interface IntakeSample {
   daysAgo: number;
   kcal: number;
   /** The date's target, or without one the median intake. */
@@ -27,7 +30,7 @@ export interface LoggedDay {
 /** The data of the `dayCount` days before today. Today's weight is included. */
 export interface ExpenditureWindow {
   dayCount: number;
-  loggedDays: LoggedDay[];
+  loggedDays: IntakeSample[];
   weighIns: WeighIn[];
 }
 
@@ -41,7 +44,7 @@ export const REQUIRED_COVERAGE: DataCoverage = {
   weighedWeekCount: 3,
 };
 
-function listLoggedDays({ dailyIntakes, today }: ExpenditureInput): LoggedDay[] {
+function listLoggedDays({ dailyIntakes, today }: ExpenditureInput): IntakeSample[] {
   const days = dailyIntakes
     .map((intake) => ({ ...intake, daysAgo: countDaysBetween(intake.date, today) }))
     .filter(({ daysAgo, kcal }) => daysAgo > 0 && daysAgo <= MAX_WINDOW_DAY_COUNT && kcal > 0);
@@ -90,10 +93,20 @@ function hasEnoughData({ dayCount, loggedDays, weighIns }: ExpenditureWindow): b
   );
 }
 
+/** Old data cannot represent a recent gap, in which the intake may have been very different. */
+function hasRecentData(window: ExpenditureWindow): boolean {
+  const { loggedDays, weighIns } = limitWindow(window, REQUIRED_COVERAGE.dayCount);
+  return (
+    loggedDays.length >= MIN_RECENT_WEEK_COUNT * MIN_LOGGED_DAYS_PER_WEEK &&
+    countWeighedWeeks(weighIns) >= MIN_RECENT_WEEK_COUNT
+  );
+}
+
 /** Returns the longest window that averages four logged days and one weight a week, or null. */
 export function selectExpenditureWindow(input: ExpenditureInput): ExpenditureWindow | null {
   const longestWindow = createLongestWindow(input);
   if (longestWindow.dayCount < REQUIRED_COVERAGE.dayCount) return null;
+  if (!hasRecentData(longestWindow)) return null;
   const candidates = longestWindow.loggedDays
     .map(({ daysAgo }) => limitWindow(longestWindow, Math.max(daysAgo, REQUIRED_COVERAGE.dayCount)))
     .sort((first, second) => second.dayCount - first.dayCount);

@@ -20,7 +20,8 @@ export const NUMBER_RULES = {
   kcal100: { range: NUMBER_RANGES.kcal100, fractionDigits: 2, allowsGrouping: true },
   quickEntryKcal: { range: NUMBER_RANGES.quickEntryKcal, fractionDigits: 0, allowsGrouping: true },
   targetKcal: { range: NUMBER_RANGES.targetKcal, fractionDigits: 0, allowsGrouping: true },
-  macroGrams: { range: NUMBER_RANGES.macroGrams, fractionDigits: 1, allowsGrouping: true },
+  targetGrams: { range: NUMBER_RANGES.macroGrams, fractionDigits: 1, allowsGrouping: true },
+  quickEntryGrams: { range: NUMBER_RANGES.macroGrams, fractionDigits: 1 },
   heightCm: { range: NUMBER_RANGES.heightCm, fractionDigits: 1 },
   ageYears: { range: NUMBER_RANGES.ageYears, fractionDigits: 0 },
 } as const satisfies Record<string, NumberRule>;

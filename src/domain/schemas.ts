@@ -18,6 +18,7 @@ import {
   FOOD_SOURCES,
   LANGUAGE_SETTINGS,
   MEALS,
+  SECONDARY_NUTRIENTS,
   THEME_SETTINGS,
   UNIT_SYSTEMS,
   type Food,
@@ -48,8 +49,29 @@ function allowAbsent<Schema extends z.ZodType>(
   return schema.nullable().default(null);
 }
 
+/** Like `allowAbsent`, and an empty string is absent too. */
+function allowEmpty(schema: z.ZodType<string | null>): z.ZodType<string | null> {
+  return z.preprocess((value) => (value === '' ? null : value), schema.nullable()).default(null);
+}
+
+/** For a limit that depends on another field of the record. */
+function reportValueAbove(
+  max: number,
+  field: string,
+  value: number | null,
+  context: z.RefinementCtx,
+): void {
+  if (value === null || value <= max) return;
+  context.addIssue({
+    code: 'custom',
+    path: [field],
+    input: value,
+    message: `${field} exceeds ${max}`,
+  });
+}
+
 const idSchema = createTextSchema(MAX_TEXT_LENGTHS.id);
-const nameSchema = createTextSchema(MAX_TEXT_LENGTHS.name);
+const nameSchema = createTextSchema(MAX_TEXT_LENGTHS.name).regex(/\S/);
 const servingLabelSchema = createTextSchema(MAX_TEXT_LENGTHS.servingLabel);
 const servingAmountSchema = createNumberSchema(NUMBER_RANGES.servingAmount);
 const quantitySchema = createNumberSchema(NUMBER_RANGES.quantity);
@@ -88,11 +110,11 @@ const nutrientsPer100Shape = {
 };
 
 const ingredientSchema = z.object({
-  foodId: allowAbsent(idSchema),
+  foodId: allowEmpty(idSchema),
   name: nameSchema,
   baseUnit: z.enum(BASE_UNITS),
-  servingId: allowAbsent(idSchema),
-  servingLabel: allowAbsent(servingLabelSchema),
+  servingId: allowEmpty(idSchema),
+  servingLabel: allowEmpty(servingLabelSchema),
   servingAmount: servingAmountSchema,
   quantity: quantitySchema,
   ...nutrientsPer100Shape,
@@ -115,9 +137,9 @@ export const foodSchema = z
   .object({
     id: idSchema,
     source: z.enum(FOOD_SOURCES),
-    externalCode: allowAbsent(barcodeSchema),
+    externalCode: allowEmpty(barcodeSchema),
     name: nameSchema,
-    brand: allowAbsent(createTextSchema(MAX_TEXT_LENGTHS.brand)),
+    brand: allowEmpty(createTextSchema(MAX_TEXT_LENGTHS.brand)),
     baseUnit: z.enum(BASE_UNITS),
     ...nutrientsPer100Shape,
     isFavorite: z.boolean().nullish().transform(Boolean),
@@ -126,7 +148,14 @@ export const foodSchema = z
     updatedAt: timestampSchema,
     deleted: z.boolean(),
   })
-  .refine(hasValidMacroSum, MACRO_SUM_MESSAGE) satisfies z.ZodType<Food>;
+  .refine(hasValidMacroSum, MACRO_SUM_MESSAGE)
+  .superRefine((food, context) => {
+    const { max } = NUMBER_RANGES[`gramsPer100${food.baseUnit}`];
+    for (const nutrient of SECONDARY_NUTRIENTS) {
+      const field = `${nutrient}100` as const;
+      reportValueAbove(max, field, food[field], context);
+    }
+  }) satisfies z.ZodType<Food>;
 
 export const servingSchema = z.object({
   id: idSchema,
@@ -139,23 +168,27 @@ export const servingSchema = z.object({
 /** The number of servings of one food. */
 export const servingCountSchema = z.number().max(MAX_SERVING_COUNT);
 
-export const entrySchema = z.object({
-  id: idSchema,
-  date: localDateSchema,
-  meal: z.enum(MEALS),
-  kind: z.enum(['food', 'quick']),
-  foodId: allowAbsent(idSchema),
-  servingId: allowAbsent(idSchema),
-  quantity: quantitySchema,
-  label: allowAbsent(nameSchema),
-  servingLabel: allowAbsent(servingLabelSchema),
-  servingAmount: allowAbsent(servingAmountSchema),
-  baseUnit: allowAbsent(z.enum(BASE_UNITS)),
-  kcal: entryValueSchema,
-  ...mapGramNutrients(() => allowAbsent(entryValueSchema)),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-}) satisfies z.ZodType<JournalEntry>;
+export const entrySchema = z
+  .object({
+    id: idSchema,
+    date: localDateSchema,
+    meal: z.enum(MEALS),
+    kind: z.enum(['food', 'quick']),
+    foodId: allowEmpty(idSchema),
+    servingId: allowEmpty(idSchema),
+    quantity: quantitySchema,
+    label: allowEmpty(nameSchema),
+    servingLabel: allowEmpty(servingLabelSchema),
+    servingAmount: allowAbsent(servingAmountSchema),
+    baseUnit: allowAbsent(z.enum(BASE_UNITS)),
+    kcal: entryValueSchema,
+    ...mapGramNutrients(() => allowAbsent(entryValueSchema)),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .superRefine(({ kind, kcal }, context) => {
+    if (kind === 'quick') reportValueAbove(NUMBER_RANGES.quickEntryKcal.max, 'kcal', kcal, context);
+  }) satisfies z.ZodType<JournalEntry>;
 
 export const weightSchema = z.object({
   id: idSchema,

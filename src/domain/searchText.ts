@@ -2,13 +2,16 @@ const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
 const UMLAUT_PATTERN = /([aou])\u0308/gi;
 const TRANSLITERATED_UMLAUT_PATTERN = /([aou])e/g;
 
+/** Letters that Unicode does not decompose. */
+const LETTER_SPELLINGS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l' };
+
 /** Removes case and diacritics, and unifies apostrophes: "MÜSLI" becomes "musli". */
 export function normalizeSearchText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(COMBINING_MARKS_PATTERN, '')
-    .replace(/ß/g, 'ss')
+    .replace(/[ßæœøł]/g, (letter) => LETTER_SPELLINGS[letter] ?? letter)
     .replace(/[‘’]/g, "'");
 }
 

@@ -39,6 +39,8 @@ export const SECONDARY_NUTRIENTS = ['sugar', 'fiber', 'salt'] as const;
 export const GRAM_NUTRIENTS = [...MACROS, ...SECONDARY_NUTRIENTS] as const;
 export type GramNutrient = (typeof GRAM_NUTRIENTS)[number];
 
+export const ALL_NUTRIENTS = ['kcal', ...GRAM_NUTRIENTS] as const;
+
 /** Energy in kcal and the other nutrients in grams. Null is unknown; zero is a value. */
 export interface Nutrients extends Record<GramNutrient, number | null> {
   kcal: number;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../context/PreferencesContext';
 import { useToday } from '../context/TodayContext';
-import { countDaysBetween, getYear } from '../domain/dates';
+import { countDaysBetween, isSameYear } from '../domain/dates';
 import type { LocalDate } from '../domain/types';
 
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
@@ -26,7 +26,7 @@ export function useDateLabels(): DateLabels {
   }
 
   function getCalendarLabel(date: LocalDate): string {
-    const isCurrentYear = getYear(date) === getYear(today);
+    const isCurrentYear = isSameYear(date, today);
     return formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'weekdayMonthDayYear');
   }
 

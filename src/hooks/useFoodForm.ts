@@ -34,7 +34,7 @@ export interface FoodFormInput extends Record<keyof Nutrients, NumberInput> {
 
 interface FoodForm extends ValidatedForm<FoodFormInput, FoodWithServings> {
   baseUnit: BaseUnit;
-  setBaseUnit(baseUnit: BaseUnit): void;
+  changeBaseUnit(baseUnit: BaseUnit): void;
   /** True if the form started from a food without kcal. */
   isSourceIncomplete: boolean;
 }
@@ -49,7 +49,7 @@ export function getInitialFood(source: FoodFormSource, generateId: () => string)
   return source.mode === 'edit' ? source.food : createFoodFromTemplate(source.food, generateId);
 }
 
-/** Returns the index of the marked serving; the first one stands in if that was removed. */
+/** Returns the index of the marked serving; the first one is the fallback if that was removed. */
 export function getDefaultServingIndex(
   servings: readonly { servingId: string }[],
   defaultServingId: string | null,
@@ -130,5 +130,15 @@ export function useFoodForm(source: FoodFormSource, requiresKcal: boolean): Food
     baseUnit !== food.baseUnit,
   );
 
-  return { ...validatedForm, baseUnit, setBaseUnit, isSourceIncomplete };
+  function changeBaseUnit(nextBaseUnit: BaseUnit): void {
+    if (nextBaseUnit === baseUnit) return;
+    // The text "8" now means 8 fl oz instead of 8 oz, so the stored amounts no longer apply.
+    const { getValues, setValue } = validatedForm.form;
+    getValues('servings').forEach(({ amount }, index) =>
+      setValue(`servings.${index}.amount`, { text: amount.text, prefill: null }),
+    );
+    setBaseUnit(nextBaseUnit);
+  }
+
+  return { ...validatedForm, baseUnit, changeBaseUnit, isSourceIncomplete };
 }

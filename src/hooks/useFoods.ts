@@ -1,6 +1,6 @@
 import { usePreferences } from '../context/PreferencesContext';
-import { findLatestEntryOfFood } from '../database/entryRepository';
 import { findFoodById } from '../database/foodRepository';
+import { listLatestEntriesOfFoods } from '../database/foodUsageRepository';
 import { getSuggestedPortion } from '../domain/portions';
 import type { FoodWithServings, Portion } from '../domain/types';
 import { localizeFood } from '../services/catalog/catalog';
@@ -21,12 +21,12 @@ export function useStoredFood(foodId: string | null): FoodWithServings | null | 
 
 /** The amount last used for `food`, else its default portion. */
 export function useSuggestedPortion(food: FoodWithServings): Portion | undefined {
-  const lastEntry = useStoreQuery({
+  const lastEntries = useStoreQuery({
     queryKey: ['latestEntryOfFood', food.id],
     tables: ['entries'],
-    readData: (database) => findLatestEntryOfFood(database, food.id),
+    readData: (database) => listLatestEntriesOfFoods(database, [food.id]),
   });
-  return lastEntry === undefined ? undefined : getSuggestedPortion(food, lastEntry);
+  return lastEntries && getSuggestedPortion(food, lastEntries[0] ?? null);
 }
 
 /** The caller presents a `DuplicateBarcodeError`. */

@@ -5,7 +5,7 @@ import { isFoodIncomplete } from '../domain/foods';
 import type { Food, Portion } from '../domain/types';
 import type { TypedAmount } from '../services/phrases/amountParser';
 
-const QUANTITY_FRACTION_DIGITS = 2;
+const WARNING_FRACTION_DIGITS = 2;
 
 /** Prevents a line break between a number and its unit. */
 function attachUnits(text: string): string {
@@ -30,7 +30,7 @@ export function useAmountWarning(): (amount: TypedAmount) => string {
   const { formatNumber } = useFormatter();
   return ({ quantity, unitText }) => {
     if (quantity === null || unitText === null) return t('addEntry.amountWarnings.quantity');
-    const amount = `${formatNumber(quantity, QUANTITY_FRACTION_DIGITS)} ${unitText}`;
+    const amount = `${formatNumber(quantity, WARNING_FRACTION_DIGITS)} ${unitText}`;
     return t('addEntry.amountWarnings.unit', { amount });
   };
 }

@@ -30,7 +30,7 @@ export function useQuickEntryForm(slot: MealSlot, entry?: JournalEntry): QuickEn
       .object({
         label: schemas.createOptionalTextSchema(MAX_TEXT_LENGTHS.name),
         kcal: schemas.createNumberSchema(NUMBER_RULES.quickEntryKcal),
-        ...mapMacros(() => schemas.createOptionalNumberSchema(NUMBER_RULES.macroGrams)),
+        ...mapMacros(() => schemas.createOptionalNumberSchema(NUMBER_RULES.quickEntryGrams)),
       })
       // An imported entry keeps its sugar, fiber and salt, which have no fields here.
       .transform(({ label, ...nutrients }) => ({
@@ -40,7 +40,9 @@ export function useQuickEntryForm(slot: MealSlot, entry?: JournalEntry): QuickEn
     {
       label: entry?.label ?? '',
       kcal: createNumberInput(entry?.kcal ?? null, NUMBER_RULES.quickEntryKcal),
-      ...mapMacros((macro) => createNumberInput(entry?.[macro] ?? null, NUMBER_RULES.macroGrams)),
+      ...mapMacros((macro) =>
+        createNumberInput(entry?.[macro] ?? null, NUMBER_RULES.quickEntryGrams),
+      ),
     },
     entry !== undefined && !isSameSlot(entry, slot),
   );

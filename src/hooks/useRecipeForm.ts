@@ -36,7 +36,7 @@ interface RecipeForm extends ValidatedForm<RecipeFormInput, FoodWithServings> {
   previewRecipe: Recipe | null;
 }
 
-function useRecipeSchema(weightRule: NumberRule): z.ZodType<Recipe, RecipeInput> {
+function useRecipeSchema(foodId: string, weightRule: NumberRule): z.ZodType<Recipe, RecipeInput> {
   const { t } = useTranslation();
   const { formatAmount } = usePreferences().formatter;
   const schemas = useFieldSchemas();
@@ -46,7 +46,11 @@ function useRecipeSchema(weightRule: NumberRule): z.ZodType<Recipe, RecipeInput>
       ingredients: z
         .array(z.custom<Ingredient>())
         .min(1, t('recipe.noIngredients'))
-        .max(MAX_INGREDIENT_COUNT, t('recipe.tooManyIngredients', { max: MAX_INGREDIENT_COUNT })),
+        .max(MAX_INGREDIENT_COUNT, t('recipe.tooManyIngredients', { max: MAX_INGREDIENT_COUNT }))
+        .refine(
+          (items) => items.every((item) => item.foodId !== foodId),
+          t('recipe.containsItself'),
+        ),
       portionCount: schemas.createNumberSchema(PORTION_COUNT_RULE),
       cookedWeightGrams: schemas.createOptionalNumberSchema(weightRule),
     })
@@ -76,7 +80,7 @@ export function useRecipeForm(
   // The serving keeps its id, so past entries stay linked to it.
   const [servingId] = useState(() => food.servings[0]?.id ?? generateId());
   const weightRule = getAmountRule('g', settings.unitSystem, NUMBER_RANGES.recipeWeightGrams);
-  const recipeSchema = useRecipeSchema(weightRule);
+  const recipeSchema = useRecipeSchema(food.id, weightRule);
 
   const validatedForm = useValidatedForm<RecipeFormInput, FoodWithServings>(
     z

@@ -31,7 +31,7 @@ export function useTargetsForm(targets: Targets): TargetsForm {
           .custom<NumberInput[]>()
           .transform((inputs) => (isUniform ? inputs.slice(0, 1).flatMap(repeatForWeek) : inputs))
           .pipe(z.array(createOptionalNumberSchema(NUMBER_RULES.targetKcal))),
-        ...mapMacros(() => createOptionalNumberSchema(NUMBER_RULES.macroGrams)),
+        ...mapMacros(() => createOptionalNumberSchema(NUMBER_RULES.targetGrams)),
       })
       .transform((values) => ({
         targetsKcal: values.weekdayKcal.map((kcal) => roundHalfUp(kcal ?? 0)),
@@ -44,7 +44,7 @@ export function useTargetsForm(targets: Targets): TargetsForm {
         createNumberInput(kcal > 0 ? kcal : null, NUMBER_RULES.targetKcal),
       ),
       ...mapMacros((macro) =>
-        createNumberInput(targets[`${macro}Target`], NUMBER_RULES.macroGrams),
+        createNumberInput(targets[`${macro}Target`], NUMBER_RULES.targetGrams),
       ),
     },
     isUniform !== wasUniform,

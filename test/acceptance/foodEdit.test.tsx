@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { findFoodByBarcode } from '../../src/database/foodRepository';
 import { buildFood } from '../builders';
 import type { SeedData } from '../seedData';
-import { fillField, fillFields, getField, pressButton, renderApp, selectOption } from './app';
+import {
+  fillField,
+  fillFields,
+  getField,
+  openTab,
+  pressButton,
+  renderApp,
+  selectOption,
+} from './app';
 
 const BARCODE = '4006040012344';
 
@@ -94,4 +102,19 @@ test('"Discard" leaves a changed form without saving', async () => {
 
   expect(getField('Search foods')).toBeVisible();
   expect(await readFood()).toBeNull();
+});
+
+test('a serving of 8 oz is saved as 8 fl oz after the base unit changes', async () => {
+  const food = buildFood({ externalCode: BARCODE });
+  const foods = [{ ...food, servings: [{ ...food.servings[0], amount: 226.796 }] }];
+  const { database } = await renderApp({ foods, settings: { unitSystem: 'imperial' } });
+  await openTab('Foods');
+  await pressButton(/^House bread/);
+  await pressButton('Edit food');
+  await selectOption('per 100 ml');
+  await pressButton('Save food');
+
+  expect((await findFoodByBarcode(database, BARCODE)).servings).toMatchObject([
+    { amount: 236.588 },
+  ]);
 });

@@ -172,6 +172,15 @@ describe('a stored recipe', () => {
     expect(screen.getByText('530 kcal')).toBeVisible();
   });
 
+  test('cannot be its own ingredient', async () => {
+    await openFoodsTab();
+    await openEditor(/^Sunday stew/);
+    await addIngredient('Sunday stew', '1');
+    await pressButton('Save recipe');
+
+    expect(screen.getByText(/^A recipe can’t be its own ingredient/)).toBeVisible();
+  });
+
   test('changes no past entry when it is edited', async () => {
     const entries = [buildFoodEntry(stew, { quantity: 1 })];
     const { database } = await openFoodsTab({ entries });

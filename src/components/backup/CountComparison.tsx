@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useFormatter } from '../../context/PreferencesContext';
-import { COUNTED_LISTS, type RecordCounts } from '../../services/backup/journalReads';
+import { COUNTED_LISTS, type RecordCounts } from '../../database/recordCounts';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/PreferencesContext';
+import { COUNTED_LISTS } from '../../database/recordCounts';
 import type { BackupImportSummary } from '../../services/backup/backupImport';
-import { COUNTED_LISTS } from '../../services/backup/journalReads';
 import { Notice } from '../ui/Notice';
 import { CountList } from './CountList';
 import { HistoryCountList, type HistoryCountListProps } from './HistoryCountList';

@@ -6,7 +6,7 @@ import { FIXED_TEXT_MAX_SCALE } from '../../constants/typography';
 import { useJournalDate } from '../../context/JournalDateContext';
 import { useFormatter } from '../../context/PreferencesContext';
 import { useToday } from '../../context/TodayContext';
-import { addDays, getYear } from '../../domain/dates';
+import { addDays, getYear, isSameYear } from '../../domain/dates';
 import { useCurrentMealSlot } from '../../hooks/useCurrentMealSlot';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -49,10 +49,9 @@ function DateTitle(): ReactNode {
   const { getRelativeDayName, getCalendarLabel, getDateLabel } = useDateLabels();
   const { pickDate } = useDialogs();
   const relativeDayName = getRelativeDayName(date);
-  const weekdayLabel =
-    getYear(date) === getYear(useToday())
-      ? formatDate(date, 'weekday')
-      : `${formatDate(date, 'weekdayShort')} · ${getYear(date)}`;
+  const weekdayLabel = isSameYear(date, useToday())
+    ? formatDate(date, 'weekday')
+    : `${formatDate(date, 'weekdayShort')} · ${getYear(date)}`;
 
   async function changeDate(): Promise<void> {
     const pickedDate = await pickDate({ title: t('journal.pickDate'), initialDate: date });

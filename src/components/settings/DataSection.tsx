@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useToday } from '../../context/TodayContext';
-import { getYear } from '../../domain/dates';
+import { isSameYear } from '../../domain/dates';
 import type { LocalDate } from '../../domain/types';
 import { useBackupStatus } from '../../hooks/useBackupStatus';
 import { useUpdateSettings } from '../../hooks/useStoredSettings';
@@ -27,7 +27,7 @@ export function DataSection(): ReactNode {
 
   function getLastExportLabel(date: LocalDate | null): string {
     if (date === null) return t('backup.export.never');
-    const style = getYear(date) === getYear(today) ? 'monthDay' : 'monthDayYear';
+    const style = isSameYear(date, today) ? 'monthDay' : 'monthDayYear';
     return t('backup.export.last', { date: formatter.formatDate(date, style) });
   }
 

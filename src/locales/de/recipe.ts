@@ -10,6 +10,7 @@ export const recipe: typeof en.recipe = {
   addToRecipe: 'Zum Rezept hinzufügen',
   removeIngredient: '{{name}} entfernen',
   noIngredients: 'Füge mindestens eine Zutat hinzu.',
+  containsItself: 'Ein Rezept kann nicht seine eigene Zutat sein. Entferne es aus der Liste.',
   tooManyIngredients: 'Ein Rezept kann bis zu {{max}} Zutaten haben.',
   quickEntriesOmitted_one: '1 Schnelleintrag wird nicht übernommen, weil er keine Menge hat.',
   quickEntriesOmitted_other:

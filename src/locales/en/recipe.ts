@@ -8,6 +8,7 @@ export const recipe = {
   addToRecipe: 'Add to recipe',
   removeIngredient: 'Remove {{name}}',
   noIngredients: 'Add at least one ingredient.',
+  containsItself: 'A recipe can’t be its own ingredient. Remove it from the list.',
   tooManyIngredients: 'A recipe can have up to {{max}} ingredients.',
   quickEntriesOmitted_one: '1 quick entry is left out, because it has no amount.',
   quickEntriesOmitted_other: '{{count}} quick entries are left out, because they have no amount.',

@@ -48,7 +48,7 @@ export function FoodEditScreen({ navigation, route }: AppScreenProps<'FoodEdit'>
             <Notice tone="warning" message={t('foodEdit.incompleteNotice')} />
           )}
           <FoodIdentityCard />
-          <FoodNutrientsCard baseUnit={baseUnit} onBaseUnitChange={foodForm.setBaseUnit} />
+          <FoodNutrientsCard baseUnit={baseUnit} onBaseUnitChange={foodForm.changeBaseUnit} />
           <FoodServingsCard baseUnit={baseUnit} />
         </FormProvider>
       </ScreenBody>

@@ -1,10 +1,13 @@
+import { clearBarcodes } from '../../database/foodRepository';
+import { type RecordCounts } from '../../database/recordCounts';
+import { deleteServings } from '../../database/servingRepository';
 import { scanTable } from '../../database/tableScan';
-import { buildValueList } from '../../database/valueList';
+import { deleteWeights } from '../../database/weightRepository';
 import type { Food } from '../../domain/types';
 import type { Store } from '../Store';
 import type { JournalData } from './exportFormat';
 import { runImport } from './importRunner';
-import { countRecords, readJournalWithoutEntries, type RecordCounts } from './journalReads';
+import { countRecords, readJournalWithoutEntries } from './journalReads';
 import { replaceJournal, writeRecords } from './journalWrites';
 import { planMerge } from './mergePlan';
 import { scaleProgress, type ProgressListener } from './progress';
@@ -33,20 +36,10 @@ async function mergeBackup(
   const plan = planMerge(device, file, generateId);
 
   // SQLite checks unique columns row by row, so barcodes and dates that move are released first.
-  const writtenFoodIds = buildValueList(plan.foods.map((food) => food.id));
-  await database
-    .updateTable('foods')
-    .set('externalCode', null)
-    .where('id', 'in', writtenFoodIds)
-    .execute();
-  await database
-    .deleteFrom('weights')
-    .where('id', 'in', buildValueList(plan.supersededWeightIds))
-    .execute();
-  await database
-    .deleteFrom('servings')
-    .where('id', 'in', buildValueList(plan.removedServingIds))
-    .execute();
+  const writtenFoodIds = plan.foods.map((food) => food.id);
+  await clearBarcodes(database, writtenFoodIds);
+  await deleteWeights(database, plan.supersededWeightIds);
+  await deleteServings(database, plan.removedServingIds);
 
   await writeRecords(database, plan, scaleProgress(onProgress, MERGE_READ_PROGRESS, 1));
   const hasChanges = Object.values(plan).some((records) => records.length > 0);

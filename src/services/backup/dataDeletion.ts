@@ -1,3 +1,4 @@
+import { clearBackupStatus } from '../../database/backupStatusRepository';
 import type { Database } from '../../database/tables';
 import { runInTransaction } from '../../database/transaction';
 import { clearJournalTables, clearUndoState } from '../../database/undoRepository';
@@ -9,6 +10,6 @@ export async function deleteAllData(database: Database, files: FileService): Pro
   await runInTransaction(database, async (transaction) => {
     await clearJournalTables(transaction);
     await clearUndoState(transaction);
-    await transaction.deleteFrom('backupStatus').execute();
+    await clearBackupStatus(transaction);
   });
 }

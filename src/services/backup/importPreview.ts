@@ -1,3 +1,4 @@
+import { countStoredRecords, type RecordCounts } from '../../database/recordCounts';
 import type { Database } from '../../database/tables';
 import type { History, HistoryOptions } from '../csv/history';
 import { HistoryError } from '../csv/HistoryError';
@@ -7,7 +8,7 @@ import type { FileService, PickedFile } from '../FileService';
 import { parseExportFileWithProgress } from './exportFile';
 import type { ExportFile } from './exportFormat';
 import { assertImportSize, decodeUtf8 } from './fileContent';
-import { countRecords, countStoredRecords, type RecordCounts } from './journalReads';
+import { countRecords } from './journalReads';
 import type { ProgressListener } from './progress';
 
 export interface ImportSource {

@@ -1,6 +1,6 @@
-import { fromFoodRow } from '../../database/foodRepository';
-import { sql } from '../../database/kysely';
-import { fromServingRow } from '../../database/servingRepository';
+import { listAllFoods } from '../../database/foodRepository';
+import type { RecordCounts } from '../../database/recordCounts';
+import { listServingsByFoodId } from '../../database/servingRepository';
 import { readSettings } from '../../database/settingsRepository';
 import type { Database } from '../../database/tables';
 import { scanTable } from '../../database/tableScan';
@@ -12,11 +12,6 @@ import { entrySchema } from '../../domain/schemas';
 import type { JournalData } from './exportFormat';
 import type { ProgressListener } from './progress';
 
-export const COUNTED_LISTS = ['entries', 'foods', 'weights'] as const;
-
-/** Soft-deleted foods are not counted, because the user cannot see them. */
-export type RecordCounts = Record<(typeof COUNTED_LISTS)[number], number>;
-
 export function countRecords(data: Pick<JournalData, keyof RecordCounts>): RecordCounts {
   return {
     entries: data.entries.length,
@@ -25,29 +20,14 @@ export function countRecords(data: Pick<JournalData, keyof RecordCounts>): Recor
   };
 }
 
-export function countStoredRecords(database: Database): Promise<RecordCounts> {
-  return database
-    .selectNoFrom([
-      sql<number>`(SELECT count(*) FROM entries)`.as('entries'),
-      sql<number>`(SELECT count(*) FROM foods WHERE deleted = 0)`.as('foods'),
-      sql<number>`(SELECT count(*) FROM weights)`.as('weights'),
-    ])
-    .executeTakeFirstOrThrow();
-}
-
 export async function readJournalWithoutEntries(
   transaction: Database,
 ): Promise<Omit<JournalData, 'entries'>> {
-  const foodRows = await transaction.selectFrom('foods').selectAll().orderBy('id').execute();
-  const servingRows = await transaction
-    .selectFrom('servings')
-    .selectAll()
-    .orderBy('foodId')
-    .orderBy('position')
-    .execute();
+  const foods = await listAllFoods(transaction);
+  const foodIds = foods.map((food) => food.id);
   return {
-    foods: foodRows.map(fromFoodRow),
-    servings: servingRows.map(fromServingRow),
+    foods,
+    servings: [...(await listServingsByFoodId(transaction, foodIds)).values()].flat(),
     weights: await listWeightsInRange(transaction, SUPPORTED_DATE_RANGE),
     targetSets: await listTargetSets(transaction),
     settings: await readSettings(transaction),

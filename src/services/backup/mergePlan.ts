@@ -53,7 +53,7 @@ function unlinkMissingServings(
   });
 }
 
-/** Applies the merge rules of docs/export-format.md. On equal `updatedAt` the device wins. */
+/** Applies the merge rules of docs/export-format.md. In a tie the device takes precedence. */
 export function planMerge(
   device: MergeTarget,
   file: JournalData,

@@ -1,5 +1,5 @@
 import type { FoodCategory } from '../../domain/foodCategories';
-import { GRAM_NUTRIENTS, type BaseUnit, type Language } from '../../domain/types';
+import { ALL_NUTRIENTS, type BaseUnit, type Language } from '../../domain/types';
 import type { ServingUnit } from './servingUnits';
 
 /** From 0 for a rarely logged food to 3 for the food that a bare word such as "milk" means. */
@@ -7,7 +7,7 @@ export const POPULARITY_TIERS = [0, 1, 2, 3] as const;
 export type Popularity = (typeof POPULARITY_TIERS)[number];
 
 /** The order of a record's `nutrientValues`. */
-export const RECORD_NUTRIENTS = ['kcal', ...GRAM_NUTRIENTS] as const;
+export const RECORD_NUTRIENTS = ALL_NUTRIENTS;
 
 export type ServingRecord = [unit: ServingUnit, amount: number];
 

@@ -7,7 +7,7 @@ import { SUPPORTED_DATE_RANGE } from '../../domain/dates';
 import { NUTRIENT_FRACTION_DIGITS } from '../../domain/nutrients';
 import { roundHalfUp } from '../../domain/rounding';
 import {
-  GRAM_NUTRIENTS,
+  ALL_NUTRIENTS,
   MEALS,
   type JournalEntry,
   type Language,
@@ -62,7 +62,7 @@ export async function buildEntriesCsv(database: Database, format: CsvFormat): Pr
   );
   const formatLabel = memoizeByKey((label: string) => escapeFormula(normalizeLabel(label)));
   const formatAmount = createCellFormatter(AMOUNT_FRACTION_DIGITS, format);
-  const nutrientColumns = (['kcal', ...GRAM_NUTRIENTS] as const).map((nutrient) => ({
+  const nutrientColumns = ALL_NUTRIENTS.map((nutrient) => ({
     nutrient,
     title: `${terms.nutrients[nutrient]} (${nutrient === 'kcal' ? 'kcal' : 'g'})`,
     formatValue: createCellFormatter(NUTRIENT_FRACTION_DIGITS[nutrient], format),

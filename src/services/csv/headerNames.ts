@@ -1,7 +1,7 @@
 import { normalizeKeyword } from './textCells';
 import { findUnit, type CellUnit } from './unitNames';
 
-/** The header names of each field, in normal form and without a unit. An earlier name wins. */
+/** The header names of each field in order of precedence, normalized and without a unit. */
 const HEADER_NAMES = {
   date: [
     'date',

@@ -27,7 +27,7 @@ function parseArchiveMember(file: NamedFile, options: HistoryOptions): History |
   }
 }
 
-/** A row that occurs in several files counts once, and the later file wins. */
+/** A row that occurs in several files counts once, and the later file takes precedence. */
 function mergeHistories(histories: readonly History[]): History {
   const entriesByKey = new Map(histories.flatMap(({ entries }) => [...mapByOccurrence(entries)]));
   const weights = histories.flatMap((history) => history.weights);

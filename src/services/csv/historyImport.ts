@@ -11,7 +11,7 @@ import { memoizeByKey } from './memoizeByKey';
 
 export interface HistoryImportCounts {
   addedEntryCount: number;
-  /** Imported meal totals that give way to the totals of the file. */
+  /** Imported meal totals that are replaced by the totals of the file. */
   replacedEntryCount: number;
   duplicateEntryCount: number;
   addedWeightCount: number;

@@ -30,7 +30,7 @@ interface NutrientSource {
   defaultUnit: CellUnit;
 }
 
-/** A later source overrides an earlier one, so stated salt wins over sodium. */
+/** A later source overrides an earlier one, so stated salt takes precedence over sodium. */
 const NUTRIENT_SOURCES: readonly NutrientSource[] = [
   {
     field: 'kcal',

@@ -28,7 +28,13 @@ export function saveFood(store: Store, food: FoodWithServings): Promise<FoodWith
 /** Stores an online or built-in food on its first use, or its first use after a deletion. */
 export function ensureFoodStored(store: Store, food: FoodWithServings): Promise<void> {
   return runStoreTransaction(store, async (transactionStore) => {
-    const storedFood = await findFoodById(transactionStore.database, food.id);
-    if (!storedFood || storedFood.deleted) await saveFood(transactionStore, food);
+    const { database, clock } = transactionStore;
+    const storedFood = await findFoodById(database, food.id);
+    if (!storedFood) {
+      // `updatedAt` stays at its minimum, so in a merge any edit of the food takes precedence.
+      await upsertFood(database, { ...food, createdAt: clock.getNow().toISOString() });
+    } else if (storedFood.deleted) {
+      await saveFood(transactionStore, food);
+    }
   });
 }

@@ -1,4 +1,4 @@
-import { findFoodByBarcode } from '../../database/foodRepository';
+import { findFoodByBarcode, findFoodById } from '../../database/foodRepository';
 import type { Database } from '../../database/tables';
 import type { FoodWithServings } from '../../domain/types';
 import {
@@ -39,7 +39,10 @@ export async function resolveBarcode(
   onRequestStart();
   try {
     const food = await foodLookup.findByBarcode(barcode, options);
-    return food ? { status: 'found', food } : { status: 'miss' };
+    if (!food) return { status: 'miss' };
+    // The user may have changed or cleared the barcode of the cached copy.
+    const cachedFood = await findFoodById(database, food.id);
+    return { status: 'found', food: cachedFood && !cachedFood.deleted ? cachedFood : food };
   } catch (error) {
     if (error instanceof LookupError) return { status: error.reason };
     throw error;

@@ -2,6 +2,7 @@ import type { SearchHit } from '../search/indexTypes';
 import type { LocalFoodIndex, LocalHits } from '../search/LocalFoodIndex';
 import { splitWords } from '../search/searchWords';
 import { hasUnknownUnit, listAmountReadings, type TypedAmount } from './amountParser';
+import { HALF_SOURCE, WHOLE_NUMBER_SOURCE } from './quantityParser';
 
 /** The text that describes one food, with the hits for its `foodText`. */
 export interface PhrasePart extends LocalHits {
@@ -10,9 +11,14 @@ export interface PhrasePart extends LocalHits {
   foodText: string;
 }
 
-// A comma between two digits is a decimal mark, and the "and" of "one and a half" joins no foods.
-const SEPARATOR_PATTERN =
-  /((?:,? (?:(?<!\bone )and|und|with|mit|plus|&)(?: |$)| ?[;+] ?| ?,(?!\d) ?|(?<=[^\d ]),)+)/i;
+// The "and" of "two and a half" joins no foods.
+const AND_SOURCE = `(?<!\\b${WHOLE_NUMBER_SOURCE} )and|and(?! ${HALF_SOURCE})`;
+
+// A comma between two digits is a decimal mark.
+const SEPARATOR_PATTERN = new RegExp(
+  `((?:,? (?:${AND_SOURCE}|und|with|mit|plus|&)(?: |$)| ?[;+] ?| ?,(?!\\d) ?|(?<=[^\\d ]),)+)`,
+  'i',
+);
 
 function hasHit(part: PhrasePart, predicate: (hit: SearchHit) => boolean = () => true): boolean {
   return part.storedHits.some(predicate) || part.catalogHits.some(predicate);

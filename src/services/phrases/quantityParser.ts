@@ -4,7 +4,7 @@ const FRACTION_CHARACTERS = '½⅓⅔¼¾';
 
 /** Longer expressions come before the ones that they start with. */
 const NUMBER_WORDS: [pattern: string, value: number][] = [
-  ['one and a half|anderthalb|eineinhalb', 1.5],
+  ['anderthalb', 1.5],
   ['half an?|(?:a )?half|(?:eine?n? )?halbe[nrs]?', 0.5],
   ['a quarter|(?:eine? )?viertel', 0.25],
   ['an?|one|eine?n?', 1],
@@ -24,10 +24,27 @@ const NUMBER_WORD_PATTERNS = NUMBER_WORDS.map(([source, value]) => ({
   value,
 }));
 
-/** Matches "1 1/2", "1½", "0,2" and ".5". */
-export const NUMERAL_SOURCE = `(?:\\d+ )?\\d+/\\d+|(?:\\d+ ?)?[${FRACTION_CHARACTERS}]|[.,]?\\d+(?:[.,]\\d+)*`;
-
 export const NUMBER_WORD_SOURCE = NUMBER_WORDS.map(([source]) => source).join('|');
+
+export const WHOLE_NUMBER_SOURCE = `(?:\\d+|${NUMBER_WORD_SOURCE})`;
+export const HALF_SOURCE = '(?:a half|1/2|½)';
+
+const PLUS_HALF_SOURCE = `(?: and ${HALF_SOURCE}|einhalb)`;
+const MIXED_NUMBER_PATTERN = new RegExp(`^(${WHOLE_NUMBER_SOURCE})${PLUS_HALF_SOURCE}$`, 'i');
+
+export const NUMERAL_SOURCE = [
+  `${WHOLE_NUMBER_SOURCE}${PLUS_HALF_SOURCE}`, // "2 and a half"
+  '\\d{1,2} \\d{3}(?= ?(?:g|ml)\\b)', // "1 000" before g or ml
+  '(?:\\d+ )?\\d+/\\d+', // "1 1/2"
+  `(?:\\d+ ?)?[${FRACTION_CHARACTERS}]`, // "1½"
+  '[.,]?\\d+(?:[.,]\\d+)*', // "0,2"
+].join('|');
+
+function parseMixedNumber(text: string): number | null {
+  const wholeText = MIXED_NUMBER_PATTERN.exec(text)?.[1];
+  const wholeNumber = wholeText === undefined ? null : parseQuantity(wholeText, false);
+  return wholeNumber === null ? null : wholeNumber + 0.5;
+}
 
 function parseFraction(text: string): number | null {
   // NFKD writes "½" as 1, a fraction slash and 2.
@@ -41,6 +58,7 @@ export function parseQuantity(text: string, allowsGrouping: boolean): number | n
   return (
     (allowsGrouping ? parseGroupedNumber(text) : parseDecimal(text)) ??
     parseFraction(text) ??
+    parseMixedNumber(text) ??
     NUMBER_WORD_PATTERNS.find(({ pattern }) => pattern.test(text))?.value ??
     null
   );

@@ -8,7 +8,8 @@ test.each([
   ['1 200', 1200, null],
   ['Pizza with friends 800 kcal', 800, 'Pizza with friends'],
   ['800 Kalorien Döner', 800, 'Döner'],
-  ['Menu 2 800 kcal', 800, 'Menu 2'],
+  ['Pizza 1 200 kcal', 1200, 'Pizza'],
+  ['Menu 2, 800 kcal', 800, 'Menu 2'],
 ])('"%s" is a quick entry of %d kcal', (text, kcal, label) => {
   expect(parseQuickEntry(text)).toMatchObject({ kind: 'quick', kcal, label, protein: null });
 });

@@ -3,13 +3,13 @@ import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import { NUMBER_RULES, parseByRule } from '../../domain/numberRules';
 import type { EntrySnapshot } from '../../domain/types';
 
-const NUMBER = '\\d[\\d.,]*(?:\\s\\d{3})?';
+const NUMBER = '\\d{1,2}\\s\\d{3}|\\d[\\d.,]*';
 const KCAL_UNIT = '\\s?(?:k?cals?|calories|kalorien)';
 // The unit may be half typed, so the offer does not flicker.
 const NUMBER_ONLY_PATTERN = new RegExp(`^(${NUMBER})(?:${KCAL_UNIT}|\\s?kca?)?$`, 'i');
 const LABEL_LAST_PATTERN = new RegExp(`^(${NUMBER})${KCAL_UNIT}\\s+(.+)$`, 'i');
-// After a label, a space is no digit grouping: "Menu 2 800 kcal" has 800 kcal.
-const LABEL_FIRST_PATTERN = new RegExp(`^(.*[^\\s,]),?\\s+(${NUMBER})${KCAL_UNIT}$`, 'i');
+// A space is digit grouping here too, so a label that ends in a number needs a comma after it.
+const LABEL_FIRST_PATTERN = new RegExp(`^(.*?[^\\s,]),?\\s+(${NUMBER})${KCAL_UNIT}$`, 'i');
 
 function splitKcalAndLabel(text: string): { kcalText?: string; label?: string } {
   const leadingMatch = NUMBER_ONLY_PATTERN.exec(text) ?? LABEL_LAST_PATTERN.exec(text);

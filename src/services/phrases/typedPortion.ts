@@ -39,6 +39,14 @@ function hasServingUnit({ servingLabel }: Portion, units: readonly ServingUnit[]
   return unit !== null && units.includes(unit);
 }
 
+/** "Half a baguette" is not half a slice, and "3 fries" are not three portions. */
+function isPlausibleCount(portion: Portion): boolean {
+  const { quantity } = portion;
+  if (hasServingUnit(portion, ['slice'])) return Number.isInteger(quantity);
+  if (hasServingUnit(portion, ['portion'])) return quantity === 1 || quantity === 2;
+  return !hasServingUnit(portion, UNCOUNTABLE_UNITS);
+}
+
 function resolveCount(count: number, foodText: string, food: FoodWithServings): Portion | null {
   // The food text can name the serving: "5 cherry tomatoes", "1 chocolate bar".
   const [namedServing] = [foodText, ...foodText.split(' ')].flatMap(
@@ -50,7 +58,7 @@ function resolveCount(count: number, foodText: string, food: FoodWithServings): 
   const portion = { ...getDefaultPortion(food), quantity: count };
   if (portion.servingLabel === null || isAmountLabel(portion.servingLabel)) return null;
   // A drink is counted in whatever it is served in: "2 coffees" are two cups.
-  if (food.baseUnit === 'g' && hasServingUnit(portion, UNCOUNTABLE_UNITS)) return null;
+  if (food.baseUnit === 'g' && !isPlausibleCount(portion)) return null;
   return count <= MAX_DEFAULT_SERVING_COUNT ? portion : null;
 }
 
