@@ -5,6 +5,7 @@ import { createI18n } from '../../src/locales/i18n';
 type Name = string | RegExp;
 
 const SWIPE_STEP_COUNT = 8;
+const SWIPE_REST_DURATION_MS = 150;
 const LONG_PRESS_DURATION_MS = 900;
 
 /** Drives the preview with touch input. */
@@ -62,6 +63,8 @@ export class Preview {
       const touchPoints = [{ x: x + (distance * step) / SWIPE_STEP_COUNT, y }];
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     }
+    // A release in motion starts a fling, during which Chromium turns no tap into a click.
+    await this.page.waitForTimeout(SWIPE_REST_DURATION_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
